@@ -1,0 +1,13 @@
+import 'react-native-gesture-handler/jestSetup';
+import './seedPropertyTests';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
+);
+
+// zrender reads `self` when it loads.
+Object.assign(globalThis, { self: globalThis });
