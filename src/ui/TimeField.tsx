@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { TimeOfDay } from '../domain/timeWindow';
+import { usePlatformServices } from '../platform/PlatformServicesContext';
+import type { FieldProps } from './FieldFrame';
+import { PickerField } from './PickerField';
+
+export interface TimeFieldProps extends FieldProps {
+  value: TimeOfDay | null;
+  formatTime: (time: TimeOfDay) => string;
+  /** Where the picker starts while `value` is null. */
+  initialTime?: TimeOfDay;
+  placeholder?: string;
+  disabled?: boolean;
+  onChange: (time: TimeOfDay) => void;
+  onClear?: () => void;
+}
+
+export function TimeField({
+  value,
+  formatTime,
+  initialTime = '12:00',
+  placeholder = 'Not set',
+  onChange,
+  ...field
+}: TimeFieldProps): ReactElement {
+  const { TimePicker } = usePlatformServices();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View>
+      <PickerField
+        {...field}
+        valueText={value === null ? undefined : formatTime(value)}
+        placeholder={placeholder}
+        isOpen={isOpen}
+        onOpen={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <TimePicker
+          label={field.label}
+          value={value ?? initialTime}
+          onConfirm={(time) => {
+            setIsOpen(false);
+            onChange(time);
+          }}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
