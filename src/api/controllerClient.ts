@@ -20,8 +20,8 @@ export interface ReadOptions {
   isBackground?: boolean;
 }
 
-export interface RecordCollection<Record, Draft> {
-  list(options?: ReadOptions): Promise<Record[]>;
+export interface RecordCollection<Item, Draft> {
+  list(options?: ReadOptions): Promise<Item[]>;
   create(draft: Draft): Promise<void>;
   /** Preserves fields that the app does not know, as of the latest `list`. */
   update(id: string, draft: Draft): Promise<void>;
@@ -31,7 +31,7 @@ export interface RecordCollection<Record, Draft> {
 /** One paired controller. Timestamps are on the phone's clock, and every failure is a `RequestError`. */
 export interface ControllerClient {
   /** Reads sensors and channels under one deadline. */
-  poll(): Promise<LiveSnapshot>;
+  poll(signal: AbortSignal): Promise<LiveSnapshot>;
   /** Resolves with the channel from the response, or null when the response has none. */
   sendCommand(channelId: string, command: ChannelCommand): Promise<Channel | null>;
   /** Temperatures are in °C. Sensor faults are included. */

@@ -1,0 +1,41 @@
+import * as yup from 'yup';
+
+import { PHASES, type Profile } from '../domain/profile';
+import {
+  createEnumField,
+  lenientText,
+  parseRecords,
+  recordFields,
+  requiredBoolean,
+  requiredNumber,
+  requiredTimeOfDay,
+  type ParseContext,
+} from './schemaFields';
+
+const scheduleEntrySchema = yup.object({
+  channelIndex: requiredNumber,
+  onTime: requiredTimeOfDay,
+  offTime: requiredTimeOfDay,
+  level: requiredNumber,
+});
+
+const profileSchema = yup.object({
+  ...recordFields,
+  name: lenientText,
+  phase: createEnumField(PHASES, 'Custom'),
+  lightSchedule: yup.array(scheduleEntrySchema).required(),
+  tempDayC: requiredNumber,
+  tempNightC: requiredNumber,
+  humDay: requiredNumber,
+  humNight: requiredNumber,
+  vpdMin: requiredNumber,
+  vpdMax: requiredNumber,
+  co2Target: requiredNumber,
+  soilMin: requiredNumber,
+  soilMax: requiredNumber,
+  active: requiredBoolean,
+});
+
+export function parseProfiles(body: unknown, { serial }: ParseContext): Profile[] {
+  return parseRecords(profileSchema, body, serial);
+}
