@@ -1,0 +1,94 @@
+import * as yup from 'yup';
+
+import { LOCATIONS, type SavedController } from '../domain/controller';
+import { PHASES } from '../domain/profile';
+import type { KeyValueStore } from '../platform/storage';
+import { openPersistedStore, type PersistedStore } from './storage/persistedStore';
+
+export interface ControllersState {
+  controllers: SavedController[];
+  activeControllerId: string | null;
+}
+
+export type ControllersStore = PersistedStore<ControllersState>;
+
+const nullableText = yup.string().nullable().defined();
+const nullableNumber = yup.number().nullable().defined();
+
+const addressSchema = yup.object({
+  protocol: yup
+    .string()
+    .oneOf(['http', 'https'] as const)
+    .required(),
+  host: yup.string().required(),
+  port: yup.number().required(),
+});
+
+const profileObservationSchema = yup.object({
+  targetsSignature: nullableText,
+  targetsChangedAtMs: nullableNumber,
+  phase: yup.string().oneOf(PHASES).nullable().defined(),
+  phaseStartDate: nullableText,
+});
+
+const controllerSchema = yup.object({
+  id: yup.string().required(),
+  name: yup.string().required(),
+  firmwareVersion: yup.string().defined(),
+  homeAddress: addressSchema.required(),
+  remoteAddress: addressSchema.nullable().defined(),
+  location: yup.string().oneOf(LOCATIONS).required(),
+  timeZone: yup.string().required(),
+  primaryTemperatureSensorId: nullableText,
+  primaryHumiditySensorId: nullableText,
+  leafOffsetC: nullableNumber,
+  profileObservation: profileObservationSchema.nullable().defined(),
+  lastVisitAtMs: nullableNumber,
+});
+
+export function openControllersStore(storage: KeyValueStore): Promise<ControllersStore> {
+  return openPersistedStore<ControllersState>(storage, {
+    key: 'controllers',
+    schema: yup.object({
+      controllers: yup.array(controllerSchema).required(),
+      activeControllerId: nullableText,
+    }),
+    defaultState: { controllers: [], activeControllerId: null },
+  });
+}
+
+export function findController(
+  { controllers }: ControllersState,
+  id: string | null,
+): SavedController | undefined {
+  return controllers.find((controller) => controller.id === id);
+}
+
+export function omitController(state: ControllersState, id: string): ControllersState {
+  const controllers = state.controllers.filter((controller) => controller.id !== id);
+  const wasActive = state.activeControllerId === id;
+  return {
+    controllers,
+    activeControllerId: wasActive ? (controllers[0]?.id ?? null) : state.activeControllerId,
+  };
+}
+
+/** Does nothing when the controller has been removed. */
+export function updateController(
+  store: ControllersStore,
+  id: string,
+  getChanges: (controller: SavedController) => Partial<Omit<SavedController, 'id'>>,
+): Promise<void> {
+  return store.saveState((state) => ({
+    ...state,
+    controllers: state.controllers.map((controller) =>
+      controller.id === id ? { ...controller, ...getChanges(controller) } : controller,
+    ),
+  }));
+}
+
+export function setActiveController(store: ControllersStore, id: string): Promise<void> {
+  return store.saveState((state) =>
+    findController(state, id) ? { ...state, activeControllerId: id } : state,
+  );
+}

@@ -1,0 +1,20 @@
+export const STORAGE_FAILURE_TOAST = 'Can’t save to this phone';
+
+/** Carries no stored value, so that a token cannot reach a log through it. */
+export class StorageError extends Error {
+  constructor(
+    readonly operation: 'read' | 'write',
+    readonly key: string,
+  ) {
+    super(`Storage ${operation} failed for key "${key}"`);
+    this.name = 'StorageError';
+  }
+}
+
+export async function runStorageWrite(key: string, write: () => Promise<void>): Promise<void> {
+  try {
+    await write();
+  } catch {
+    throw new StorageError('write', key);
+  }
+}
