@@ -16,9 +16,10 @@ export interface Action {
 }
 
 interface ButtonProps extends Action {
+  /** `text` has no padding, so it aligns with the text around it. */
   variant?: ButtonVariant;
   icon?: LucideIcon;
-  /** A pill. A compact text button has no padding, so it aligns with the text around it. */
+  /** A pill instead of a full-height button. */
   isCompact?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;

@@ -32,9 +32,11 @@ export function FieldFrame({ label, hint, error, isFocused, children }: FieldFra
         {children}
       </View>
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.message}>
-          {error}
-        </Text>
+        <View aria-live="polite">
+          <Text role="alert" variant="caption" color="danger" style={styles.message}>
+            {error}
+          </Text>
+        </View>
       ) : null}
       {hint && !error ? (
         <Text variant="caption" color="textMuted" style={styles.message}>

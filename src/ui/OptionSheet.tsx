@@ -31,7 +31,7 @@ export function OptionSheet<Value>({
   return (
     <Sheet {...sheetProps}>
       {message !== undefined && <Text color="textMuted">{message}</Text>}
-      <Stack gap="xs">
+      <Stack gap="sm">
         {options.map(({ value, label, description }, index) => (
           <Fragment key={String(value)}>
             {index > 0 && <Divider />}

@@ -20,7 +20,10 @@ function SheetPortal({ children }: { children: ReactElement }): null {
   return null;
 }
 
-/** Renders in the nearest `SheetHost`, so `children` read only the contexts that are above that host. */
+/**
+ * Renders in the nearest `SheetHost`, so `children` read only the contexts that are above that host.
+ * They receive new props one commit late, so a text field's state must be held inside `children`.
+ */
 export function Sheet({ isOpen = true, ...panelProps }: SheetProps): ReactElement | null {
   if (!isOpen) {
     return null;

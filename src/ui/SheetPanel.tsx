@@ -50,41 +50,39 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
   useAndroidBack(onClose);
   useAnnouncement(title);
   return (
-    <>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+    >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, isAnimated && FADE_IN]}>
         <Pressable testID="sheet-backdrop" accessible={false} onPress={onClose} style={styles.backdrop} />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+      <Animated.View
+        role="dialog"
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { backgroundColor: colors.surface }, isAnimated && SLIDE_IN]}
       >
-        <Animated.View
-          role="dialog"
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, { backgroundColor: colors.surface }, isAnimated && SLIDE_IN]}
+        <Row gap="sm" style={styles.header}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={X} label="Close" onPress={onClose} />
+        </Row>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
-          <Row gap="sm" style={styles.header}>
-            <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={X} label="Close" onPress={onClose} />
-          </Row>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            <IsOnSurfaceContext value>{children}</IsOnSurfaceContext>
-          </ScrollView>
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </>
+          <IsOnSurfaceContext value>{children}</IsOnSurfaceContext>
+        </ScrollView>
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.55)' },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   header: {
     paddingStart: spacing.xl,

@@ -18,16 +18,20 @@ interface TagProps {
 export function Tag({ label, tone = 'textMuted', hasDot = false }: TagProps): ReactElement {
   const color = useTheme().colors[tone];
   return (
-    <Row gap="xs" style={[styles.tag, { backgroundColor: getTint(color) }]}>
-      {hasDot && <View style={[styles.dot, { backgroundColor: color }]} />}
-      <Text variant="tag" color={tone} maxFontSizeMultiplier={1.6}>
-        {label}
-      </Text>
+    // The outer row keeps the pill from stretching inside a column.
+    <Row style={styles.container}>
+      <Row gap="xs" style={[styles.tag, { backgroundColor: getTint(color) }]}>
+        {hasDot && <View style={[styles.dot, { backgroundColor: color }]} />}
+        <Text variant="tag" color={tone} maxFontSizeMultiplier={1.6}>
+          {label}
+        </Text>
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  tag: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radius.pill },
+  container: { maxWidth: '100%' },
+  tag: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radius.pill },
   dot: { width: 6, height: 6, borderRadius: radius.pill },
 });
