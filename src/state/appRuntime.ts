@@ -12,6 +12,11 @@ import { ControllerCache } from './storage/controllerCache';
 import type { PersistedStore } from './storage/persistedStore';
 import { STORAGE_FAILURE_TOAST } from './storage/storageError';
 
+export type RuntimeServices = Pick<
+  PlatformServices,
+  'fetch' | 'tokenStore' | 'keyValueStore' | 'appLifecycle' | 'toaster' | 'deviceSettings'
+>;
+
 /** The app's state for one launch. */
 export interface AppRuntime {
   settingsStore: PersistedStore<AppSettings>;
@@ -35,7 +40,7 @@ function createQueryClient(): QueryClient {
 }
 
 /** Loads the stored state. Rejects with a `StorageError` when the controllers or settings are unreadable. */
-export async function openAppRuntime(services: PlatformServices): Promise<AppRuntime> {
+export async function openAppRuntime(services: RuntimeServices): Promise<AppRuntime> {
   const { keyValueStore, appLifecycle, toaster } = services;
   const [settingsStore, controllersStore] = await Promise.all([
     openSettingsStore(services),

@@ -26,7 +26,7 @@ const settingsSchema: yup.Schema<AppSettings> = yup.object({
 export function openSettingsStore({
   keyValueStore,
   deviceSettings,
-}: PlatformServices): Promise<PersistedStore<AppSettings>> {
+}: Pick<PlatformServices, 'keyValueStore' | 'deviceSettings'>): Promise<PersistedStore<AppSettings>> {
   return openPersistedStore<AppSettings>(keyValueStore, {
     key: 'settings',
     schema: settingsSchema,

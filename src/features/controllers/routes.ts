@@ -1,0 +1,3 @@
+import { ControllersScreen } from './ControllersScreen';
+
+export const controllersRoutes = { Controllers: ControllersScreen };

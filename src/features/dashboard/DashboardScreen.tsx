@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function DashboardScreen(_props: { notice: ReactNode; summary: ReactNode }): ReactNode {
+  return null;
+}

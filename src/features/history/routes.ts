@@ -1,0 +1,3 @@
+import { SensorDetailScreen } from './SensorDetailScreen';
+
+export const historyRoutes = { SensorDetail: SensorDetailScreen };

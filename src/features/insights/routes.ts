@@ -1,0 +1,3 @@
+import { InsightsScreen } from './InsightsScreen';
+
+export const insightsRoutes = { Insights: InsightsScreen };

@@ -1,0 +1,6 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+export function DiscoveryScreen(_props: StaticScreenProps<undefined>): ReactNode {
+  return null;
+}

@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ConnectionNotice } from '../../features/controllers/ConnectionNotice';
+import { ProfileList } from '../../features/profiles/ProfileList';
+import { RuleList } from '../../features/rules/RuleList';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Stack } from '../../ui/Stack';
+import { spacing } from '../../ui/theme';
+
+const SEGMENTS = [
+  { value: 'profiles', label: 'Profiles' },
+  { value: 'rules', label: 'Rules' },
+] as const;
+
+export function AutomationTab(): ReactElement {
+  const [segment, setSegment] = useState<'profiles' | 'rules'>('profiles');
+  const List = segment === 'profiles' ? ProfileList : RuleList;
+  return (
+    <Stack flex={1}>
+      <View style={styles.segments}>
+        <SegmentedControl label="Automation" options={SEGMENTS} value={segment} onChange={setSegment} />
+      </View>
+      <List notice={<ConnectionNotice />} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

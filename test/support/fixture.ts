@@ -1,0 +1,76 @@
+import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import { MAIN_TENT, type ControllerDefinition } from '../../dev/simulator/definitions';
+import type { SimulatedNetwork } from '../../dev/simulator/network';
+import { createSimulator, type Simulator } from '../../dev/simulator/simulator';
+import type { ControllerAddress, SavedController } from '../../src/domain/controller';
+import { openControllersStore } from '../../src/state/controllersStore';
+import { openSettingsStore, type AppSettings } from '../../src/state/settingsStore';
+import { createSavedController } from './savedController';
+
+export interface FixtureOptions {
+  /** One simulator each. The first is the active controller. */
+  definitions?: ControllerDefinition[];
+  /** False starts from a fresh install. */
+  isPaired?: boolean;
+  /** The default is in the day period of every profile. */
+  now?: string;
+  /** Of the phone, the simulators and the saved controllers. */
+  timeZone?: string;
+  settings?: Partial<AppSettings>;
+  /** Overrides fields of the first saved controller. */
+  savedController?: Partial<SavedController>;
+}
+
+/** These addresses exist only on the in-process network, which opens no socket. */
+export function getSimulatorAddress(index: number): ControllerAddress {
+  return { protocol: 'http', host: `192.168.1.${50 + index}`, port: 80 };
+}
+
+/** Starts the fake clock, attaches the simulators to `network`, and fills the phone's storage. */
+export async function installFixture(
+  services: Pick<FakeServices, 'keyValueStore' | 'tokenStore' | 'deviceSettings' | 'discovery'>,
+  network: SimulatedNetwork,
+  options: FixtureOptions,
+): Promise<[Simulator, ...Simulator[]]> {
+  const {
+    definitions = [MAIN_TENT],
+    isPaired = true,
+    now = '2026-05-20T14:02:00Z',
+    timeZone = 'UTC',
+  } = options;
+  jest.useFakeTimers({ now: Date.parse(now) });
+  services.deviceSettings.region = { ...services.deviceSettings.region, timeZone };
+
+  const simulators = definitions.map((definition) => createSimulator({ definition, timeZone }));
+  const controllers: SavedController[] = [];
+  for (const [index, simulator] of simulators.entries()) {
+    const { definition } = simulator;
+    const { serial, name, firmwareVersion } = definition;
+    const address = getSimulatorAddress(index);
+    network.attach(address, simulator);
+    services.discovery.controllers.push({
+      serial,
+      name,
+      firmwareVersion,
+      host: address.host,
+      port: address.port,
+    });
+    if (isPaired) {
+      await services.tokenStore.setToken(serial, simulator.issueToken());
+      controllers.push({
+        ...createSavedController(definition, address, timeZone),
+        ...(index === 0 && options.savedController),
+      });
+    }
+  }
+
+  if (isPaired) {
+    const controllersStore = await openControllersStore(services.keyValueStore);
+    await controllersStore.saveState(() => ({ controllers, activeControllerId: controllers[0]?.id ?? null }));
+  }
+  if (options.settings) {
+    const settingsStore = await openSettingsStore(services);
+    await settingsStore.saveState((settings) => ({ ...settings, ...options.settings }));
+  }
+  return simulators as [Simulator, ...Simulator[]];
+}
