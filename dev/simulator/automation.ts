@@ -15,6 +15,7 @@ function isWithinActiveHours({ activeFrom, activeTo }: WireRule, minuteOfDay: nu
 /** Evaluates every rule and returns the running ones, the last triggered last. */
 function evaluateRules(device: Device, minuteOfDay: number): WireRule[] {
   const runs: { rule: WireRule; startMs: number }[] = [];
+  const valuesBySensorId = new Map<string, number | null>();
   for (const rule of device.state.rules) {
     const sensor = device.state.sensors.find(({ id }) => id === rule.sensorId);
     if (!rule.enabled || !sensor) {
@@ -23,7 +24,8 @@ function evaluateRules(device: Device, minuteOfDay: number): WireRule[] {
     }
     const ruleState = device.ruleStates.get(rule.id) ?? createRuleState();
     device.ruleStates.set(rule.id, ruleState);
-    const value = readSensor(device, sensor);
+    const value = valuesBySensorId.get(sensor.id) ?? readSensor(device, sensor);
+    valuesBySensorId.set(sensor.id, value);
     if (evaluateRule(rule, ruleState, device.timeMs, value, isWithinActiveHours(rule, minuteOfDay))) {
       rule.lastTriggeredAt = formatTimestamp(getControllerTimeMs(device));
     }

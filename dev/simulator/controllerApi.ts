@@ -31,7 +31,7 @@ export const controllerApi = new Hono<ApiEnvironment>()
     if (error instanceof HTTPException) {
       return error.getResponse();
     }
-    throw error;
+    return context.json({ error: error.message }, 500);
   })
   .post('/api/login', async (context) => {
     const { definition } = context.env.device;

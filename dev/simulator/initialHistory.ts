@@ -48,19 +48,16 @@ function replayProfile(
   const profile = findActiveProfile(definition);
   const channels = definition.channels.map(createChannelState);
   let climate = ARBITRARY_CLIMATE;
-  let previousAgeMs = Infinity;
-  return agesMs.map((ageMs) => {
+  return agesMs.map((ageMs, index) => {
     const timeMs = startMs - ageMs;
+    const previousAgeMs = agesMs[index - 1];
+    if (previousAgeMs !== undefined) {
+      climate = advanceClimate(climate, previousAgeMs - ageMs, channels, definition.wiring, profile);
+    }
     executeProfile(profile, channels, definition.wiring, wallClock.getMinuteOfDay(timeMs), false);
-    climate = advanceClimate(
-      climate,
-      Math.min(previousAgeMs - ageMs, DAY_MS),
-      channels,
-      definition.wiring,
-      profile,
-    );
+    // The first sample is settled. In later ones, only the light follows a switch at once.
+    climate = advanceClimate(climate, index === 0 ? DAY_MS : 0, channels, definition.wiring, profile);
     climate.soil = getPastSoil(definition, ageMs);
-    previousAgeMs = ageMs;
     return { timeMs, climate };
   });
 }
@@ -76,7 +73,7 @@ export function createInitialClimate(
   wallClock: WallClock,
   startMs: number,
 ): Climate {
-  const agesMs = listAgesMs(0, SETTLING_TIME_MS, 5 * MINUTE_MS);
+  const agesMs = listAgesMs(0, SETTLING_TIME_MS, MINUTE_MS);
   return replayProfile(definition, wallClock, startMs, agesMs).at(-1)?.climate ?? ARBITRARY_CLIMATE;
 }
 

@@ -38,13 +38,9 @@ function createNameSchema(otherRecords: { name: string }[]) {
   return yup
     .string()
     .required('Must be 1 to 40 characters')
-    .test(
-      'length',
-      'Must be 1 to 40 characters',
-      (name) => name?.trim?.() !== '' && [...String(name)].length <= 40,
-    )
+    .test('length', 'Must be 1 to 40 characters', (name) => name.trim() !== '' && [...name].length <= 40)
     .test('unique', 'Name is already in use', (name) =>
-      otherRecords.every((other) => normalizeName(other.name) !== normalizeName(String(name))),
+      otherRecords.every((other) => normalizeName(other.name) !== normalizeName(name)),
     );
 }
 
