@@ -1,16 +1,13 @@
 import type { LoggedRequest } from './requestLog';
 
 /** Selects requests by a substring or pattern of `METHOD /path`, such as `PATCH` or `/history`. */
-export type RouteMatcher = string | RegExp;
+type RouteMatcher = string | RegExp;
 
 /**
  * `respond` applies the request and returns the controller's response. An interceptor may wait before or after
  * calling it, replace its result, not call it, or throw to reset the connection.
  */
-export type Interceptor = (
-  request: LoggedRequest,
-  respond: () => Promise<Response>,
-) => Response | Promise<Response>;
+type Interceptor = (request: LoggedRequest, respond: () => Promise<Response>) => Response | Promise<Response>;
 
 export interface TransportFaults {
   /** While true, requests are neither applied nor answered. */
