@@ -22,13 +22,17 @@ function getLanAddresses(): string[] {
   return addresses;
 }
 
-function printAddresses(hosts: string[]): void {
+function printAddresses(hosts: string[], isLan: boolean): void {
   console.log('\nSimulated controllers');
   for (const { definition, port } of DEV_CONTROLLERS) {
     const addresses = hosts.map((host) => `${host}:${port}`).join(', ');
     console.log(`  ${definition.name.padEnd(16)} ${addresses}   password: ${definition.password}`);
   }
-  console.log(`\nPreview: http://localhost:${EXPO_PORT}\nPress Ctrl+C to stop.\n`);
+  console.log(`\nPreview: http://localhost:${EXPO_PORT}`);
+  if (isLan) {
+    console.log(`Development build: ${hosts.map((host) => `http://${host}:${EXPO_PORT}`).join(', ')}`);
+  }
+  console.log('Press Ctrl+C to stop.\n');
 }
 
 function startSimulators(host: string): Promise<SimulatorServer[]> {
@@ -62,7 +66,7 @@ async function runDevServers(): Promise<void> {
 
   const simulatorServers = await startSimulators(bindHost);
   const stopAdvertising = isLan ? advertiseControllers() : null;
-  printAddresses(reachableHosts);
+  printAddresses(reachableHosts, isLan);
 
   process.exitCode = await runExpo(isLan);
   await stopAdvertising?.();
