@@ -1,9 +1,8 @@
 // Draws the icons and splash images in assets/. Run with `npx tsx scripts/drawIcons.ts`.
 import path from 'node:path';
 
-import { chromium } from 'playwright-core';
-
 import nativeColors from '../assets/nativeColors.json';
+import { launchChromium } from '../test/browser/launchChromium';
 
 const IMAGE_SIZE = 1024;
 const ASSET_DIRECTORY = path.join(__dirname, '../assets');
@@ -42,7 +41,7 @@ const IMAGES = {
 };
 
 async function drawImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
     for (const [fileName, shapes] of Object.entries(IMAGES)) {
