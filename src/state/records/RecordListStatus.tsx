@@ -1,0 +1,71 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+
+import { getRequestFailure } from '../../api/requestError';
+import { MINUTE_MS } from '../../domain/time';
+import { EmptyState } from '../../ui/EmptyState';
+import { Notice } from '../../ui/Notice';
+import { Skeleton } from '../../ui/Skeleton';
+import { Stack } from '../../ui/Stack';
+import { useFormatter } from '../ControllerScope';
+import { describeFailure } from '../describeFailure';
+import { useLiveState } from '../liveHooks';
+import { useNow } from '../useNow';
+
+const SKELETON_HEIGHT = 148;
+
+interface RecordListStatusProps {
+  /** Such as "profiles". */
+  pluralNoun: string;
+  query: UseQueryResult<unknown[]>;
+}
+
+/**
+ * Goes above a list of records. Without data it is the loading, offline or error state; with cached data that
+ * cannot be refreshed it is a notice; otherwise it renders nothing.
+ */
+export function RecordListStatus({ pluralNoun, query }: RecordListStatusProps): ReactElement | null {
+  const formatter = useFormatter();
+  const nowMs = useNow(MINUTE_MS);
+  const isDisconnected = useLiveState(({ status }) => status === 'Offline' || status === 'AuthFailed');
+  const retryAction = { label: 'Try again', onPress: () => void query.refetch() };
+  const cause = query.error && describeFailure(getRequestFailure(query.error));
+
+  if (query.data) {
+    const title = `Showing ${pluralNoun} as of ${formatter.formatTimestamp(query.dataUpdatedAt, nowMs)}`;
+    if (isDisconnected) {
+      return <Notice icon={WifiOff} title={title} message="Changes need a connection to the controller." />;
+    }
+    return cause ? <Notice tone="warning" title={title} message={cause} actions={[retryAction]} /> : null;
+  }
+  if (isDisconnected) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        color="textMuted"
+        title={`No ${pluralNoun} to show`}
+        message="They will load as soon as the controller is connected."
+      />
+    );
+  }
+  if (cause) {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        color="danger"
+        title={`Couldn’t load the ${pluralNoun}`}
+        message={cause}
+        action={retryAction}
+      />
+    );
+  }
+  return (
+    <Stack gap="md">
+      <Skeleton height={SKELETON_HEIGHT} label={`Loading ${pluralNoun}`} />
+      <Skeleton height={SKELETON_HEIGHT} />
+      <Skeleton height={SKELETON_HEIGHT} />
+    </Stack>
+  );
+}
