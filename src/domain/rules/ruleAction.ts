@@ -1,6 +1,6 @@
-import type { RuleDraft } from '../rule';
+import type { PartialRule } from './partialRule';
 
 /** Returns whether the channel is on while the rule runs. */
-export function isTurningOn({ action, level }: Pick<RuleDraft, 'action' | 'level'>): boolean {
+export function isTurningOn({ action, level }: Pick<PartialRule, 'action' | 'level'>): boolean {
   return action === 'SetLevel' ? level !== 0 : action === 'On';
 }

@@ -1,0 +1,69 @@
+import type { History } from '../history/history';
+import type { RuleDraft } from '../rule';
+import { createRuleState, evaluateRule, type EvaluatedRule } from '../ruleEvaluation';
+import { SECOND_MS, type TimeRange } from '../time';
+import { getWindowPeriods } from '../timeWindow';
+import { getActiveWindow } from './activeHours';
+
+/** The controller evaluates far more often than it logs, so each sample is replayed at this interval. */
+const REPLAY_STEP_MS = 10 * SECOND_MS;
+
+/** `threshold` is in the unit of the history. */
+export type BacktestRule = EvaluatedRule & Pick<RuleDraft, 'activeFrom' | 'activeTo'>;
+
+/**
+ * Returns the runs that `rule` would have had, in time order and cut off at the end of the history.
+ * A sample's value holds for its duration. A gap does not meet the condition.
+ */
+export function runBacktest(rule: BacktestRule, history: History, timeZone: string): TimeRange[] {
+  const { timesMs, values, durationsMs, range } = history;
+  const activePeriods = getWindowPeriods([getActiveWindow(rule)], range, timeZone);
+  const state = createRuleState();
+  const runs: TimeRange[] = [];
+  let latestRun: TimeRange | undefined;
+  let periodIndex = 0;
+
+  function replayValue(timeMs: number, value: number | null): void {
+    while (timeMs >= (activePeriods[periodIndex]?.endMs ?? Infinity)) {
+      periodIndex += 1;
+    }
+    const isWithinActiveHours = timeMs >= (activePeriods[periodIndex]?.startMs ?? Infinity);
+    if (evaluateRule(rule, state, timeMs, value, isWithinActiveHours)) {
+      latestRun = { startMs: timeMs, endMs: timeMs };
+      runs.push(latestRun);
+    }
+    if (latestRun) {
+      latestRun.endMs = Math.min(state.runEndMs, range.endMs);
+    }
+  }
+
+  for (let index = 0; index < timesMs.length; index += 1) {
+    const startMs = timesMs[index] ?? 0;
+    const endMs = Math.min(startMs + (durationsMs[index] ?? 0), range.endMs);
+    for (let timeMs = startMs; timeMs < endMs; timeMs += REPLAY_STEP_MS) {
+      replayValue(timeMs, values[index] ?? null);
+    }
+    if (endMs !== timesMs[index + 1]) {
+      replayValue(endMs, null);
+    }
+  }
+  return runs;
+}
+
+export function getTotalDurationMs(ranges: TimeRange[]): number {
+  return ranges.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
+}
+
+/** Joins consecutive `runs` that are less than `minSeparationMs` apart. */
+export function mergeCloseRuns(runs: TimeRange[], minSeparationMs: number): TimeRange[] {
+  const mergedRuns: TimeRange[] = [];
+  for (const run of runs) {
+    const previous = mergedRuns.at(-1);
+    if (previous && run.startMs - previous.endMs < minSeparationMs) {
+      previous.endMs = run.endMs;
+    } else {
+      mergedRuns.push({ ...run });
+    }
+  }
+  return mergedRuns;
+}

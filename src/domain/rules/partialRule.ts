@@ -1,0 +1,10 @@
+import type { RuleDraft } from '../rule';
+
+export type RuleNumberField = 'threshold' | 'holdSec' | 'level' | 'durationMin' | 'cooldownMin';
+
+/** A rule that is being edited. A number is undefined while its field is invalid; an unselected id is empty. */
+export type PartialRule = Omit<RuleDraft, RuleNumberField> & Partial<Pick<RuleDraft, RuleNumberField>>;
+
+export function hasAllNumbers(rule: PartialRule): rule is RuleDraft {
+  return ![rule.threshold, rule.holdSec, rule.level, rule.durationMin, rule.cooldownMin].includes(undefined);
+}

@@ -1,0 +1,43 @@
+import { Formatter } from '../../src/domain/formatter';
+import type { Rule } from '../../src/domain/rule';
+import type { Equipment } from '../../src/domain/rules/equipment';
+import type { TemperatureUnit } from '../../src/domain/temperature';
+
+export const EQUIPMENT: Equipment = {
+  sensors: [
+    { id: 'temperature', type: 'Temperature', label: 'Air', unit: '°C', reportsFahrenheit: false },
+    { id: 'humidity', type: 'Humidity', label: 'Tent RH', unit: '%', reportsFahrenheit: false },
+    { id: 'soil', type: 'SoilMoisture', label: 'Soil', unit: '%', reportsFahrenheit: false },
+    { id: 'probe', type: 'Temperature', label: 'Probe', unit: '°C', reportsFahrenheit: true },
+  ],
+  channels: [
+    { id: 'light1', kind: 'Light', label: 'Light 1', dimmable: true },
+    { id: 'fan1', kind: 'Fan', label: 'Fan 1', dimmable: true },
+    { id: 'relay1', kind: 'Relay', label: 'Pump', dimmable: false },
+  ],
+};
+
+export function createRule(overrides: Partial<Rule> = {}): Rule {
+  return {
+    id: 'vent',
+    name: 'Vent',
+    enabled: true,
+    sensorId: 'humidity',
+    operator: '>',
+    threshold: 70,
+    holdSec: 0,
+    channelId: 'fan1',
+    action: 'On',
+    level: null,
+    durationMin: null,
+    cooldownMin: 0,
+    activeFrom: null,
+    activeTo: null,
+    lastTriggeredAtMs: null,
+    ...overrides,
+  };
+}
+
+export function createFormatter(temperatureUnit: TemperatureUnit = 'C', locale = 'en-GB') {
+  return new Formatter({ locale, uses24HourClock: true, timeZone: 'UTC', temperatureUnit });
+}
