@@ -5,14 +5,10 @@ import { haptics, toaster } from './feedback';
 const mockShowIosToast = jest.fn();
 const mockShowAndroidToast = jest.fn();
 
+// The library reads its native module when it loads.
 jest.mock('burnt', () => {
-  const expoModules = jest.requireMock('expo-modules-core');
-  jest.spyOn(expoModules, 'requireNativeModule').mockReturnValueOnce({
-    toastAsync: (options: object) => mockShowIosToast(options),
-  });
-  const burnt = jest.requireActual('burnt');
-  expoModules.requireNativeModule.mockRestore();
-  return burnt;
+  globalThis.expo.modules.Burnt = { toastAsync: (options: object) => mockShowIosToast(options) };
+  return jest.requireActual('burnt');
 });
 jest.mock('react-native/Libraries/Components/ToastAndroid/NativeToastAndroid', () => ({
   getConstants: () => ({}),
