@@ -1,8 +1,10 @@
+const path = require('node:path');
 const { getConfig } = require('expo/config');
 
-// Metro serves this project to a development build that was made from the root project. Config plugins
-// and asset paths are relative to the root project, and only affect the native build.
-const { name, slug, version, orientation, userInterfaceStyle } = getConfig(`${__dirname}/..`, {
+const rootDirectory = path.dirname(require.resolve('../package.json'));
+
+// Config plugins and asset paths are left out: they are relative to the root project, which makes the native build.
+const { name, slug, version, orientation, userInterfaceStyle } = getConfig(rootDirectory, {
   skipPlugins: true,
 }).exp;
 

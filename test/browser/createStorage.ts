@@ -2,32 +2,12 @@ import { LOOPBACK_HOST } from '../../dev/devControllers';
 import { FakeDeviceSettings } from '../../dev/fakes/FakeDeviceSettings';
 import { FakeKeyValueStore } from '../../dev/fakes/FakeKeyValueStore';
 import { FakeTokenStore } from '../../dev/fakes/FakeTokenStore';
-import type { SavedController } from '../../src/domain/controller';
 import type { PlatformServices } from '../../src/platform/services';
 import { openControllersStore } from '../../src/state/controllersStore';
 import { openSettingsStore } from '../../src/state/settingsStore';
+import { createSavedController } from '../support/savedController';
 import type { AppOptions, PhoneStorage } from './appOptions';
 import type { RunningSimulator } from './startSimulators';
-
-function createSavedController(
-  { simulator: { definition }, port }: RunningSimulator,
-  timeZone: string,
-): SavedController {
-  return {
-    id: definition.serial,
-    name: definition.name,
-    firmwareVersion: definition.firmwareVersion,
-    homeAddress: { protocol: 'http', host: LOOPBACK_HOST, port },
-    remoteAddress: null,
-    location: 'Home',
-    timeZone,
-    primaryTemperatureSensorId: null,
-    primaryHumiditySensorId: null,
-    leafOffsetC: null,
-    profileObservation: null,
-    lastVisitAtMs: null,
-  };
-}
 
 /** Returns the phone's storage at launch. The app's own stores write it, so it is always in the current format. */
 export async function createStorage(
@@ -38,8 +18,8 @@ export async function createStorage(
   const storage = { keyValueStore: new FakeKeyValueStore(), tokenStore: new FakeTokenStore() };
   const pairedServers = servers.slice(0, pairedCount);
 
-  const controllers = pairedServers.map((server, index) => ({
-    ...createSavedController(server, timeZone),
+  const controllers = pairedServers.map(({ simulator, port }, index) => ({
+    ...createSavedController(simulator.definition, { protocol: 'http', host: LOOPBACK_HOST, port }, timeZone),
     ...controllerOverrides[index],
   }));
   if (controllers[0]) {

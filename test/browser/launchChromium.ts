@@ -17,11 +17,12 @@ const CHROMIUM_ARGS = [
 ];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
-    PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+    directories.map((directory) => path.join(directory, name)),
   );
-  const executablePath = CHROMIUM_PATH || candidatePaths.find((candidatePath) => existsSync(candidatePath));
+  const executablePath =
+    process.env.CHROMIUM_PATH || candidatePaths.find((candidatePath) => existsSync(candidatePath));
   if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   }

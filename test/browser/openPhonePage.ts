@@ -4,6 +4,7 @@ import type { FakeStorage } from '../../dev/fakes/FakeStorage';
 import { KEY_VALUE_PREFIX, TOKEN_PREFIX } from '../../dev/preview/localStoragePersistence';
 import type { PreviewLaunchOptions } from '../../dev/preview/previewGlobals';
 import type { PhoneStorage } from './appOptions';
+import { defineTsxHelpers } from './defineTsxHelpers';
 import type { Device } from './devices';
 
 const ACTION_TIMEOUT_MS = 20_000;
@@ -41,8 +42,7 @@ export async function openPhonePage(browser: Browser, options: PhonePageOptions)
   const devToolsSession = await page.context().newCDPSession(page);
   await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: device.safeAreaInsets });
 
-  // tsx wraps named functions in `__name`, including those in a function that `page.evaluate` serializes.
-  await page.addInitScript('globalThis.__name = (value) => value');
+  await defineTsxHelpers(page);
   await page.addInitScript((launchOptions) => {
     window.previewLaunchOptions = launchOptions;
   }, launchOptions);
