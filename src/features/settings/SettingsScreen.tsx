@@ -1,6 +1,19 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
-export function SettingsScreen(_props: StaticScreenProps<undefined>): ReactNode {
-  return null;
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { AboutSettings } from './AboutSettings';
+import { EnergySettings } from './EnergySettings';
+import { GardenSettings } from './GardenSettings';
+
+export function SettingsScreen(_props: StaticScreenProps<undefined>): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
+      <GardenSettings />
+      <EnergySettings />
+      <AboutSettings />
+    </Screen>
+  );
 }
