@@ -1,0 +1,39 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { usePlatformServices } from '../../platform/PlatformServicesContext';
+import { isAppActive } from '../activityStore';
+import { useAppRuntime } from '../AppRuntimeContext';
+import { INITIAL_SCAN_STATE, startControllerScan, type ScanState } from './controllerScan';
+
+export interface ControllerScan extends ScanState {
+  restartScan(): void;
+}
+
+/** Starts a scan each time `isEnabled` turns true or the app returns, and stops it when either ends. */
+export function useControllerScan(isEnabled: boolean): ControllerScan {
+  const { discovery, appLifecycle } = usePlatformServices();
+  const canScan = useStore(useAppRuntime().activityStore, isAppActive) && isEnabled;
+  const [scanState, setScanState] = useState(INITIAL_SCAN_STATE);
+  const [restartCount, setRestartCount] = useState(0);
+  const restartScan = useCallback(() => setRestartCount((count) => count + 1), []);
+  const hasResults = scanState.controllers.length > 0;
+
+  useEffect(
+    () => (canScan ? startControllerScan(discovery, setScanState) : undefined),
+    [canScan, discovery, restartCount],
+  );
+
+  // On iOS, the permission dialog and the Wi-Fi switch in Control Center never put the app in the background.
+  useEffect(
+    () =>
+      appLifecycle.subscribe((lifecycleState) => {
+        if (lifecycleState === 'active' && !hasResults) {
+          restartScan();
+        }
+      }),
+    [appLifecycle, hasResults, restartScan],
+  );
+
+  return { ...scanState, restartScan };
+}
