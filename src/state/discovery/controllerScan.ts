@@ -1,4 +1,9 @@
-import type { DiscoveredController, Discovery, DiscoveryFailure } from '../../platform/discovery';
+import type {
+  DiscoveredController,
+  Discovery,
+  DiscoveryFailure,
+  LocalNetworkAccess,
+} from '../../platform/discovery';
 
 export const SCAN_DURATION_MS = 15_000;
 
@@ -12,8 +17,12 @@ export interface ScanState {
 
 export const INITIAL_SCAN_STATE: ScanState = { status: 'scanning', controllers: [], startedAtMs: null };
 
-/** Checks the permission, then scans for `SCAN_DURATION_MS`. The returned function cancels the scan. */
-export function startControllerScan(discovery: Discovery, onChange: (state: ScanState) => void): () => void {
+/** Awaits `accessCheck`, if any, then scans for `SCAN_DURATION_MS`. The returned function cancels the scan. */
+export function startControllerScan(
+  discovery: Discovery,
+  accessCheck: Promise<LocalNetworkAccess> | null,
+  onChange: (state: ScanState) => void,
+): () => void {
   const controllersBySerial = new Map<string, DiscoveredController>();
   let startedAtMs: number | null = null;
   let isStopped = false;
@@ -42,7 +51,7 @@ export function startControllerScan(discovery: Discovery, onChange: (state: Scan
   }
 
   reportStatus('scanning');
-  void discovery.checkLocalNetworkAccess().then((access) => {
+  void Promise.resolve(accessCheck).then((access) => {
     if (isStopped) {
       return;
     }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { usePlatformServices } from '../../platform/PlatformServicesContext';
@@ -17,12 +17,19 @@ export function useControllerScan(isEnabled: boolean): ControllerScan {
   const [scanState, setScanState] = useState(INITIAL_SCAN_STATE);
   const [restartCount, setRestartCount] = useState(0);
   const restartScan = useCallback(() => setRestartCount((count) => count + 1), []);
+  const hasCheckedAccessRef = useRef(false);
   const hasResults = scanState.controllers.length > 0;
 
-  useEffect(
-    () => (canScan ? startControllerScan(discovery, setScanState) : undefined),
-    [canScan, discovery, restartCount],
-  );
+  useEffect(() => {
+    if (!canScan) {
+      return undefined;
+    }
+    // Android's permission dialog puts the app in the background, so a check on every return would loop.
+    // A later scan reports a denial itself.
+    const accessCheck = hasCheckedAccessRef.current ? null : discovery.checkLocalNetworkAccess();
+    hasCheckedAccessRef.current = true;
+    return startControllerScan(discovery, accessCheck, setScanState);
+  }, [canScan, discovery, restartCount]);
 
   // On iOS, the permission dialog and the Wi-Fi switch in Control Center never put the app in the background.
   useEffect(
