@@ -4,8 +4,10 @@ import type { LoginResult } from '../../api/login';
 import { RequestError } from '../../api/requestError';
 import { isLocalHost } from '../../domain/address';
 import type { ControllerAddress, Location, SavedController } from '../../domain/controller';
+import type { TokenStore } from '../../platform/storage';
 import type { AppRuntime } from '../appRuntime';
 import { findController, setActiveController, updateController } from '../controllersStore';
+import { runStorageWrite } from '../storage/storageError';
 import { createSerialName, createUniqueName } from './defaultName';
 
 /** Identifies the home or remote address of a saved controller. */
@@ -14,7 +16,7 @@ export interface AddressSlot {
   location: Location;
 }
 
-export interface Pairing {
+interface Pairing {
   address: ControllerAddress;
   login: LoginResult;
   /** Empty when the grower typed none. */
@@ -23,19 +25,38 @@ export interface Pairing {
   timeZone: string;
 }
 
-/** The token is written first, so that the old one never goes to the new address, even after a kill. */
+interface PairingStores extends Pick<AppRuntime, 'registry' | 'controllersStore'> {
+  tokenStore: TokenStore;
+}
+
+/**
+ * Stores the token before the address, so that the old token never goes to the new address, even after a kill.
+ * The session has no token in between, so that its next poll does not take the new one to the old address.
+ */
 async function saveCredentials(
-  { registry, controllersStore }: AppRuntime,
-  { address, login }: Pairing,
+  { registry, controllersStore, tokenStore }: PairingStores,
+  { address, login: { serial, token, firmwareVersion } }: Pairing,
   location: Location,
   otherChanges?: Partial<SavedController>,
 ): Promise<void> {
-  await registry.replaceToken(login.serial, login.token);
-  await updateController(controllersStore, login.serial, () => ({
-    ...otherChanges,
-    ...(location === 'Home' ? { homeAddress: address } : { remoteAddress: address }),
-    firmwareVersion: login.firmwareVersion,
-  }));
+  const session = registry.sessions.get(serial);
+  const previousToken = await tokenStore.getToken(serial).catch(() => null);
+  await runStorageWrite(`token:${serial}`, () => tokenStore.setToken(serial, token));
+  session?.updateCredentials({ token: null });
+  try {
+    await updateController(controllersStore, serial, () => ({
+      ...otherChanges,
+      ...(location === 'Home' ? { homeAddress: address } : { remoteAddress: address }),
+      firmwareVersion,
+    }));
+  } catch (error) {
+    await runStorageWrite(`token:${serial}`, () =>
+      previousToken === null ? tokenStore.deleteToken(serial) : tokenStore.setToken(serial, previousToken),
+    );
+    session?.updateCredentials({ token: previousToken });
+    throw error;
+  }
+  session?.updateCredentials({ token });
 }
 
 /** An internet address never replaces the home address. */
@@ -68,27 +89,27 @@ function createController(pairing: Pairing, existingNames: string[]): SavedContr
 }
 
 /** Adds the controller, or updates the record that has its serial, and makes it active. */
-export async function savePairing(runtime: AppRuntime, pairing: Pairing): Promise<void> {
-  const state = runtime.controllersStore.getState();
+export async function savePairing(stores: PairingStores, pairing: Pairing): Promise<void> {
+  const state = stores.controllersStore.getState();
   const controller = findController(state, pairing.login.serial);
   if (controller) {
     const location = inferLocation(controller, pairing.address);
-    await saveCredentials(runtime, pairing, location, { location, name: pairing.name || controller.name });
-    await setActiveController(runtime.controllersStore, controller.id);
+    await saveCredentials(stores, pairing, location, { location, name: pairing.name || controller.name });
+    await setActiveController(stores.controllersStore, controller.id);
   } else {
     const existingNames = state.controllers.map(({ name }) => name);
-    await runtime.registry.addController(createController(pairing, existingNames), pairing.login.token);
+    await stores.registry.addController(createController(pairing, existingNames), pairing.login.token);
   }
 }
 
 /** Replaces the token and the address in `slot`. Rejects, and saves nothing, when the serial differs. */
 export async function savePairingInSlot(
-  runtime: AppRuntime,
+  stores: PairingStores,
   pairing: Pairing,
   slot: AddressSlot,
 ): Promise<void> {
   if (pairing.login.serial !== slot.id) {
     throw new RequestError({ kind: 'differentController' });
   }
-  await saveCredentials(runtime, pairing, slot.location);
+  await saveCredentials(stores, pairing, slot.location);
 }

@@ -36,8 +36,8 @@ interface PairingControl {
 
 /** Logs in at `address` and saves the result, unless the component unmounts before the login returns. */
 export function usePairing({ address, discoveredName, savedController }: PairingTarget): PairingControl {
-  const { fetch, discovery, deviceSettings } = usePlatformServices();
-  const runtime = useAppRuntime();
+  const { fetch, discovery, deviceSettings, tokenStore } = usePlatformServices();
+  const { registry, controllersStore } = useAppRuntime();
   const [state, setState] = useState<PairingState>({ status: 'idle' });
   const isBusyRef = useRef(false);
   const isMountedRef = useRef(false);
@@ -78,10 +78,11 @@ export function usePairing({ address, discoveredName, savedController }: Pairing
       if (!isMountedRef.current) {
         return;
       }
+      const stores = { registry, controllersStore, tokenStore };
       const pairing = { address, login, name, discoveredName, timeZone: deviceSettings.getRegion().timeZone };
       await (savedController
-        ? savePairingInSlot(runtime, pairing, savedController)
-        : savePairing(runtime, pairing));
+        ? savePairingInSlot(stores, pairing, savedController)
+        : savePairing(stores, pairing));
       setState({ status: 'paired' });
     } catch (error) {
       setState({ status: 'failed', failure: await classifyError(error) });
