@@ -26,10 +26,11 @@ export function splitHostInput(text: string): HostInput {
     .join('');
   const location = normalizedText.replace(/^https?:\/\//, '');
   const [authority = ''] = location.split(/[?#]|(?<![:/])\//, 1);
+  const [, host = authority, portText] = /^([^:]*?)\.?(?::(\d*))?$/.exec(authority) ?? [];
   return {
     protocol: normalizedText.startsWith('https://') ? 'https' : 'http',
-    host: authority.replace(/\.?(:\d*)?$/, ''),
-    portText: /:(\d+)$/.exec(authority)?.[1] ?? null,
+    host,
+    portText: portText || null,
   };
 }
 

@@ -1,6 +1,37 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
-export function DiscoveryScreen(_props: StaticScreenProps<undefined>): ReactNode {
-  return null;
+import { useControllerScan } from '../../state/discovery/useControllerScan';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { DiscoveredControllerCard } from './DiscoveredControllerCard';
+import { EmptyScanResult } from './EmptyScanResult';
+import { ScanSummary } from './ScanSummary';
+
+export function DiscoveryScreen(): ReactElement {
+  const navigation = useNavigation();
+  const scan = useControllerScan(useIsFocused());
+  const { status, controllers, restartScan } = scan;
+  return (
+    <Screen
+      header={<ScreenHeader title="Find controllers" onBack={navigation.goBack} />}
+      footer={
+        <Button
+          label="Enter address manually"
+          variant="text"
+          onPress={() => navigation.navigate('ManualAddress')}
+        />
+      }
+    >
+      {status !== 'scanning' && controllers.length === 0 ? (
+        <EmptyScanResult status={status} onRestartScan={restartScan} />
+      ) : (
+        <ScanSummary scan={scan} />
+      )}
+      {controllers.map((controller) => (
+        <DiscoveredControllerCard key={controller.serial} controller={controller} />
+      ))}
+    </Screen>
+  );
 }
