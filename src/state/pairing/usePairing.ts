@@ -9,12 +9,12 @@ import { useAppRuntime } from '../AppRuntimeContext';
 import { StorageError } from '../storage/storageError';
 import { savePairing, savePairingInSlot, type AddressSlot } from './savePairing';
 
-export interface PairingTarget {
+export type PairingTarget = {
   address: ControllerAddress;
   discoveredName?: string;
   /** Set for a re-pair or an address change. The login must return this controller's serial. */
   savedController?: AddressSlot;
-}
+};
 
 export type PairingFailure = RequestFailure | { kind: 'localNetworkDenied' } | { kind: 'storage' };
 
