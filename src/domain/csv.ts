@@ -11,9 +11,3 @@ const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
 export function createCsv(header: string[], rows: CsvCell[][]): string {
   return BYTE_ORDER_MARK + unparse([header, ...rows], { escapeFormulae: FORMULA_PATTERN });
 }
-
-/** Joins `parts`, which may be users' text, into a file name without path separators or reserved characters. */
-export function createCsvFileName(parts: string[]): string {
-  const words = parts.flatMap((part) => part.split(/[\s\\/:*?"<>|%#.-]+/)).filter((word) => word !== '');
-  return `${words.join('-')}.csv`;
-}

@@ -11,8 +11,8 @@ import { getSourceSensors, loadHistories, type LoadedHistories } from './loadHis
 
 const RESULT_LIFETIME_MS = MINUTE_MS;
 
-/** A range that ends at the time of each load. */
-export type HistorySpan = { durationMs: number } | { startMs: number };
+/** A range that ends at the time of each load, or at `endMs` if that is earlier. */
+export type HistorySpan = { durationMs: number } | { startMs: number; endMs?: number };
 
 interface HistoryOptions {
   /** Makes the requests wait behind all other reads. */
@@ -32,7 +32,9 @@ export interface HistoryQuery {
 }
 
 function resolveSpan(span: HistorySpan, nowMs: number): TimeRange {
-  return { startMs: 'startMs' in span ? span.startMs : nowMs - span.durationMs, endMs: nowMs };
+  return 'durationMs' in span
+    ? { startMs: nowMs - span.durationMs, endMs: nowMs }
+    : { startMs: span.startMs, endMs: Math.min(span.endMs ?? nowMs, nowMs) };
 }
 
 /** Loads the history of `readings`, calculated VPD included. No argument needs a stable identity. */
