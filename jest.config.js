@@ -24,7 +24,6 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: PLATFORM_TEST_PATTERNS,
-    testEnvironment: '<rootDir>/test/support/environment.js',
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
