@@ -15,6 +15,11 @@ const DECIMAL_COUNTS: Partial<Record<SensorType, number>> = {
   SoilMoisture: 0,
 };
 
+/** Rounds a measurement as it is displayed, so that a comparison agrees with the digits on screen. */
+export function roundToDisplayPrecision(type: SensorType, value: number): number {
+  return roundTo(value, DECIMAL_COUNTS[type] ?? 2);
+}
+
 export interface FormatterOptions {
   locale: string;
   uses24HourClock: boolean;
@@ -154,5 +159,8 @@ export function formatAge(ageMs: number): string {
   if (ageMs < HOUR_MS) {
     return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
   }
-  return ageMs < 2 * DAY_MS ? `${Math.floor(ageMs / HOUR_MS)} h ago` : `${Math.floor(ageMs / DAY_MS)} d ago`;
+  if (ageMs < 2 * DAY_MS) {
+    return `${Math.floor(ageMs / HOUR_MS)} h ago`;
+  }
+  return ageMs < 100 * DAY_MS ? `${Math.floor(ageMs / DAY_MS)} d ago` : 'long ago';
 }

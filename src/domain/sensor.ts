@@ -48,3 +48,8 @@ export function isFaultyValue(type: SensorType, value: number): boolean {
 export function getValidValue({ type, value }: Sensor): number | null {
   return value === null || isFaultyValue(type, value) ? null : value;
 }
+
+/** Returns whether the sensor measures photosynthetic photon flux density, in µmol/m²/s. */
+export function isPpfdSensor({ type, unit }: Pick<Sensor, 'type' | 'unit'>): boolean {
+  return type === 'Light' && /[µμu]mol|ppfd/i.test(unit);
+}

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+
+import type { Channel } from '../../domain/channel';
+import { isDayPeriod } from '../../domain/lightSchedule';
+import {
+  createOverrideCommand,
+  getChannelOutput,
+  getOverrideMinutes,
+  type ChannelOutput,
+} from '../../domain/override';
+import { useSettings } from '../../state/AppRuntimeContext';
+import { useController } from '../../state/ControllerScope';
+import { useActiveProfile } from '../../state/queries/profiles';
+import { useChannelCommand } from '../../state/useChannelCommand';
+
+const FULL_LEVEL = 100;
+
+/** A question that the grower answers before a command is sent. */
+export type ChannelPrompt =
+  | { type: 'relayTime'; output: ChannelOutput }
+  | { type: 'darkPeriod' | 'unknownSchedule'; output: ChannelOutput }
+  | { type: 'changeTime' };
+
+export interface ChannelControls {
+  prompt: ChannelPrompt | null;
+  setSwitch(on: boolean): void;
+  setLevel(level: number): void;
+  changeTime(): void;
+  releaseOverride(): void;
+  /** Sends the command that `prompt` asks about. Without `overrideMin`, the default time applies. */
+  confirmPrompt(overrideMin?: number): void;
+  closePrompt(): void;
+}
+
+export function useChannelControls(channel: Channel): ChannelControls {
+  const { timeZone } = useController();
+  const { defaultOverrideMin } = useSettings();
+  const profile = useActiveProfile();
+  const sendCommand = useChannelCommand(channel);
+  const [prompt, setPrompt] = useState<ChannelPrompt | null>(null);
+
+  function sendOverride(output: ChannelOutput, overrideMin?: number): void {
+    const minutes =
+      overrideMin ??
+      getOverrideMinutes(channel, output, { defaultMin: defaultOverrideMin, nowMs: Date.now() });
+    sendCommand(createOverrideCommand(channel, output, minutes));
+  }
+
+  function findTurnOnPrompt(output: ChannelOutput): ChannelPrompt | null {
+    if (channel.kind === 'Relay') {
+      return { type: 'relayTime', output };
+    }
+    if (channel.kind !== 'Light' || profile === null) {
+      return null;
+    }
+    if (profile === undefined) {
+      return { type: 'unknownSchedule', output };
+    }
+    return isDayPeriod(profile.lightSchedule, Date.now(), timeZone) ? null : { type: 'darkPeriod', output };
+  }
+
+  function requestOutput(output: ChannelOutput): void {
+    // A level change on a relay starts an override too, which keeps it running.
+    const needsCheck = output.on && (!channel.on || channel.mode !== 'Manual');
+    const turnOnPrompt = needsCheck ? findTurnOnPrompt(output) : null;
+    if (turnOnPrompt) {
+      setPrompt(turnOnPrompt);
+    } else {
+      sendOverride(output);
+    }
+  }
+
+  function getTurnOnLevel(): number {
+    const scheduleEntry = profile?.lightSchedule.find(({ channelIndex }) => channelIndex === channel.index);
+    const scheduledLevel = channel.kind === 'Light' ? scheduleEntry?.level : undefined;
+    return channel.level || scheduledLevel || FULL_LEVEL;
+  }
+
+  return {
+    prompt,
+    setSwitch: (on) => requestOutput({ on, level: on ? getTurnOnLevel() : channel.level }),
+    setLevel: (level) => requestOutput({ on: level > 0, level }),
+    changeTime: () => setPrompt({ type: 'changeTime' }),
+    releaseOverride: () => sendCommand({ type: 'release' }),
+    confirmPrompt(overrideMin) {
+      setPrompt(null);
+      if (prompt) {
+        sendOverride(prompt.type === 'changeTime' ? getChannelOutput(channel) : prompt.output, overrideMin);
+      }
+    },
+    closePrompt: () => setPrompt(null),
+  };
+}
