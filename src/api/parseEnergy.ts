@@ -1,15 +1,28 @@
-import * as yup from 'yup';
-
 import type { DateRange, EnergyRecord } from '../domain/energyRecord';
-import { lenientNumber, parseList, requiredNumber, requiredText } from './schemaFields';
+import { RequestError } from './requestError';
 
-const energyRecordSchema = yup.object({
-  channelId: requiredText,
-  date: requiredText.matches(/^\d{4}-\d{2}-\d{2}$/),
-  kWh: lenientNumber.test((kWh) => kWh === null || kWh >= 0),
-  runtimeMin: requiredNumber.min(0),
-});
+const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+function isFiniteNumber(value: unknown): value is number {
+  return Number.isFinite(value);
+}
+
+// A type guard instead of yup, which is slow on Hermes: a month has hundreds of records.
+function parseEnergyRecord(item: unknown): EnergyRecord {
+  const { channelId, date, kWh, runtimeMin }: Partial<Record<keyof EnergyRecord, unknown>> = item ?? {};
+  const meteredKWh = isFiniteNumber(kWh) ? kWh : null;
+  const hasChannelId = typeof channelId === 'string' && channelId !== '';
+  const hasDate = typeof date === 'string' && ISO_DATE_PATTERN.test(date);
+  const hasAmounts = isFiniteNumber(runtimeMin) && runtimeMin >= 0 && (meteredKWh ?? 0) >= 0;
+  if (!hasChannelId || !hasDate || !hasAmounts) {
+    throw new RequestError({ kind: 'unexpectedResponse' });
+  }
+  return { channelId, date, kWh: meteredKWh, runtimeMin };
+}
 
 export function parseEnergy(body: unknown, { firstDate, lastDate }: DateRange): EnergyRecord[] {
-  return parseList(energyRecordSchema, body).filter(({ date }) => date >= firstDate && date <= lastDate);
+  if (!Array.isArray(body)) {
+    throw new RequestError({ kind: 'unexpectedResponse' });
+  }
+  return body.map(parseEnergyRecord).filter(({ date }) => date >= firstDate && date <= lastDate);
 }

@@ -1,5 +1,63 @@
-import type { ReactNode } from 'react';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
-export function EnergyScreen(_props: { notice: ReactNode }): ReactNode {
-  return null;
+import { MAX_PERIOD_DAY_COUNT } from '../../domain/energy/period';
+import { describeFailure } from '../../state/describeFailure';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Skeleton } from '../../ui/Skeleton';
+import { EnergyReport } from './EnergyReport';
+import { useEnergy, type EnergyState } from './useEnergy';
+
+const PERIOD_OPTIONS = [
+  { value: 1, label: 'Today' },
+  { value: 7, label: '7 d' },
+  { value: MAX_PERIOD_DAY_COUNT, label: `${MAX_PERIOD_DAY_COUNT} d` },
+];
+
+function EnergyContent({ state, onRefresh }: { state: EnergyState; onRefresh: () => void }): ReactElement {
+  switch (state.status) {
+    case 'loading':
+      return (
+        <>
+          <Skeleton height={268} label="Loading energy use" />
+          <Skeleton height={300} />
+        </>
+      );
+    case 'offline':
+      return (
+        <EmptyState
+          icon={ZapOff}
+          color="textMuted"
+          title="No saved figures yet"
+          message="Energy use loads as soon as the controller is back."
+        />
+      );
+    case 'error':
+      return (
+        <EmptyState
+          icon={CircleAlert}
+          color="danger"
+          title="Couldn’t load energy use"
+          message={describeFailure(state.failure)}
+          action={{ label: 'Try again', onPress: onRefresh }}
+        />
+      );
+    case 'ready':
+      return <EnergyReport energy={state} onRefresh={onRefresh} />;
+  }
+}
+
+export function EnergyScreen({ notice }: { notice: ReactNode }): ReactElement {
+  const [dayCount, setDayCount] = useState(1);
+  const { state, refreshEnergy } = useEnergy(dayCount);
+  return (
+    <Screen isInsideTabs onRefresh={refreshEnergy}>
+      {notice}
+      <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={dayCount} onChange={setDayCount} />
+      <EnergyContent state={state} onRefresh={() => void refreshEnergy()} />
+    </Screen>
+  );
 }

@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+
+import type { ChannelUsage } from '../../domain/energy/summary';
+import { useFormatter } from '../../state/ControllerScope';
+import { Card } from '../../ui/Card';
+import { formatAssumption, getChannelSourceLabel } from './energyText';
+import { SourceSheet } from './SourceSheet';
+import { UsageTable } from './UsageTable';
+
+export function ChannelTable({ channels }: { channels: ChannelUsage[] }): ReactElement {
+  const formatter = useFormatter();
+  const [openChannelId, setOpenChannelId] = useState<string | null>(null);
+  const openUsage = channels.find(({ channelId }) => channelId === openChannelId);
+  const rows = channels.map((usage) => ({
+    key: usage.channelId,
+    label: usage.label,
+    usage,
+    sourceLabel: getChannelSourceLabel(usage),
+    detail:
+      usage.assumption && usage.entryCounts.estimated > 0
+        ? formatAssumption(usage.assumption, formatter)
+        : undefined,
+    onPress: () => setOpenChannelId(usage.channelId),
+  }));
+  return (
+    <Card>
+      <UsageTable title="Channel" rows={rows} hasRuntime />
+      {openUsage && <SourceSheet usage={openUsage} onClose={() => setOpenChannelId(null)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { getDailyAverageKWh, type EnergySummary } from '../../domain/energy/summary';
+import { useSettings } from '../../state/AppRuntimeContext';
+import { useFormatter } from '../../state/ControllerScope';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EChart } from '../../ui/chart/EChart';
+import { useChartTextStyle } from '../../ui/chart/useChartTextStyle';
+import { Row } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+import { StatisticsRow } from '../../ui/StatisticsRow';
+import { Text } from '../../ui/Text';
+import { spacing, useTheme } from '../../ui/theme';
+import { createDayChartOption } from './dayChartOption';
+import { formatCost, formatDay, formatKWhWithUnit, getSourceLabel } from './energyText';
+import { UsageTable } from './UsageTable';
+
+const CHART_HEIGHT = 140;
+
+export function DayCard({ summary, isLive }: { summary: EnergySummary; isLive: boolean }): ReactElement {
+  const { days } = summary;
+  const { colors } = useTheme();
+  const settings = useSettings();
+  const formatter = useFormatter();
+  const textStyle = useChartTextStyle();
+  const [isListOpen, setIsListOpen] = useState(false);
+  const option = useMemo(() => {
+    const barColor = isLive ? colors.accent : colors.textMuted;
+    return createDayChartOption({ days, formatter, textStyle, barColor, gridColor: colors.surfaceRaised });
+  }, [colors, days, formatter, isLive, textStyle]);
+  const averageKWh = getDailyAverageKWh(summary);
+  const averageItem = { label: 'Average full day', value: formatKWhWithUnit(averageKWh, formatter) };
+  const costItem = { label: 'Average cost', value: formatCost(averageKWh, settings, formatter) };
+
+  return (
+    <Card>
+      <Row justify="space-between" gap="sm" style={{ marginVertical: -spacing.md }}>
+        <Text role="heading" weight="bold">
+          kWh per day
+        </Text>
+        <Button variant="text" label="All days" onPress={() => setIsListOpen(true)} />
+      </Row>
+      <EChart
+        option={option}
+        height={CHART_HEIGHT}
+        accessibilityLabel={`Energy per day for ${days.length} days. All days lists each figure.`}
+      />
+      {averageKWh !== null && (
+        <StatisticsRow items={settings.energyPrice === null ? [averageItem] : [averageItem, costItem]} />
+      )}
+      {isListOpen && (
+        <Sheet title="Energy per day" onClose={() => setIsListOpen(false)}>
+          <UsageTable
+            title="Day"
+            rows={[...days].reverse().map((day, index) => ({
+              key: day.date,
+              label: index === 0 ? 'Today so far' : formatDay(day.date, formatter),
+              usage: day,
+              sourceLabel: getSourceLabel(day),
+            }))}
+          />
+        </Sheet>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import type { DayUsage } from '../../domain/energy/summary';
+import type { Formatter } from '../../domain/formatter';
+import type { ChartOption } from '../../ui/chart/echarts';
+import type { ChartTextStyle } from '../../ui/chart/useChartTextStyle';
+
+interface DayChartInput {
+  days: DayUsage[];
+  formatter: Formatter;
+  textStyle: ChartTextStyle;
+  barColor: string;
+  gridColor: string;
+}
+
+const WEEK_DAY_COUNT = 7;
+const MONTH_LABEL_INTERVAL = 10;
+const RUNNING_DAY_OPACITY = 0.45;
+
+export function createDayChartOption(input: DayChartInput): ChartOption {
+  const { days, formatter, textStyle, barColor, gridColor } = input;
+  const isWeek = days.length <= WEEK_DAY_COUNT;
+  const lastIndex = days.length - 1;
+  return {
+    grid: { left: 0, right: 0, top: 0, bottom: 0, outerBoundsMode: 'same' },
+    xAxis: {
+      type: 'category',
+      data: days.map(({ date }) => formatter.formatIsoDate(date, isWeek ? { weekday: 'short' } : undefined)),
+      axisLine: { show: false },
+      axisTick: { show: false },
+      axisLabel: {
+        ...textStyle,
+        hideOverlap: true,
+        interval: (index) => isWeek || index % MONTH_LABEL_INTERVAL === MONTH_LABEL_INTERVAL / 2 - 1,
+      },
+    },
+    yAxis: {
+      type: 'value',
+      splitNumber: 3,
+      splitLine: { lineStyle: { color: gridColor } },
+      axisLabel: { ...textStyle, formatter: (kWh: number) => formatter.formatNumber(kWh, 4, 0) },
+    },
+    series: {
+      type: 'bar',
+      barMaxWidth: 28,
+      barCategoryGap: '30%',
+      itemStyle: { color: barColor, borderRadius: isWeek ? 6 : 3 },
+      data: days.map(({ kWh }, index) => ({
+        value: kWh,
+        itemStyle: { opacity: index === lastIndex ? RUNNING_DAY_OPACITY : 1 },
+      })),
+    },
+  };
+}
