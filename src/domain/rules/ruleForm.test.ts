@@ -69,7 +69,7 @@ it('drops the level when the action changes from SetLevel', () => {
 
 it('reads every number exactly when the schema accepts the text', () => {
   const context = createContext({ action: 'SetLevel', level: 40 });
-  const schema = createRuleFormSchema(context, []);
+  const schema = createRuleFormSchema(context);
   const field = fc.constantFrom('threshold', 'holdSec', 'level', 'durationMin', 'cooldownMin');
   const text = fc.oneof(fc.string(), fc.integer({ min: -5, max: 4000 }).map(String), fc.double().map(String));
 

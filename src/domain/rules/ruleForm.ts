@@ -28,7 +28,7 @@ const NUMBER_LIMITS = {
   cooldownMin: { min: 0, max: 1440, unit: 'min', isInteger: true },
 };
 
-export function toThresholdText(
+function toThresholdText(
   threshold: number | undefined,
   sensor: RuleSensor | undefined,
   formatter: Formatter,
@@ -119,4 +119,23 @@ export function readRuleForm(values: RuleFormValues, context: RuleFormContext): 
     durationMin: values.durationMin.trim() === '' ? null : readNumber('durationMin', values, context),
     cooldownMin: readNumber('cooldownMin', values, context),
   };
+}
+
+/** Returns the text of the threshold field after the sensor changes from that of `values` to `sensorId`. */
+export function getThresholdTextForSensor(
+  sensorId: string,
+  values: RuleFormValues,
+  context: RuleFormContext,
+): string {
+  const previousSensor = findRuleSensor(values, context.equipment);
+  const sensor = findRuleSensor({ sensorId }, context.equipment);
+  if (previousSensor) {
+    return previousSensor.type === sensor?.type ? values.threshold : '';
+  }
+  // Without a sensor, the stored threshold was shown without conversion to the grower's unit.
+  const { initialRule, equipment, formatter } = context;
+  const isUnconverted =
+    !findRuleSensor(initialRule, equipment) &&
+    values.threshold === toThresholdText(initialRule.threshold, undefined, formatter);
+  return isUnconverted ? toThresholdText(initialRule.threshold, sensor, formatter) : values.threshold;
 }

@@ -25,14 +25,12 @@ function createReferenceSchema(records: { id: string }[], message: string): yup.
     .test('exists', message, (id) => records.some((record) => record.id === id));
 }
 
-export function createRuleFormSchema(
-  context: RuleFormContext,
-  existingNames: string[],
-): yup.ObjectSchema<RuleFormValues> {
+/** The save checks that the name is unique, against the controller's current rules. */
+export function createRuleFormSchema(context: RuleFormContext): yup.ObjectSchema<RuleFormValues> {
   const { equipment } = context;
   const timeSchema = yup.string().nullable().defined();
   return yup.object({
-    name: createNameSchema(existingNames).required('Enter a name.'),
+    name: createNameSchema([]).required('Enter a name.'),
     enabled: yup.boolean().defined(),
     sensorId: createReferenceSchema(equipment.sensors, 'Choose a sensor.'),
     operator: yup.string().defined().oneOf(RULE_OPERATORS),

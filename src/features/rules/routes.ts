@@ -1,1 +1,3 @@
-export const ruleRoutes = {};
+import { RuleEditorScreen } from './editor/RuleEditorScreen';
+
+export const ruleRoutes = { RuleEditor: RuleEditorScreen };

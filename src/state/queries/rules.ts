@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { POLL_INTERVAL_MS } from '../../domain/connection';
 import type { Rule } from '../../domain/rule';
 import { MINUTE_MS } from '../../domain/time';
 import { useSession } from '../ControllerScope';
@@ -19,4 +20,14 @@ export function getRulesQuery({ controllerId, client }: ControllerSession): List
 
 export function useRules(options: { refetchInterval?: number | false } = {}): UseQueryResult<Rule[]> {
   return useQuery({ ...getRulesQuery(useSession()), enabled: useCanRequest(), ...options });
+}
+
+/** Refetches the rules at the poll interval while `isVisible`, so that trigger times stay current. */
+export function usePolledRules(isVisible: boolean): UseQueryResult<Rule[]> {
+  return useQuery({
+    ...getRulesQuery(useSession()),
+    enabled: useCanRequest() && isVisible,
+    staleTime: POLL_INTERVAL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
+  });
 }

@@ -1,0 +1,97 @@
+import { memo, useMemo, type ReactElement } from 'react';
+
+import { formatDuration } from '../../../domain/formatter';
+import { downsampleHistory } from '../../../domain/history/downsample';
+import type { History } from '../../../domain/history/history';
+import type { RuleDraft } from '../../../domain/rule';
+import { getTotalDurationMs, mergeCloseRuns, runBacktest } from '../../../domain/rules/backtest';
+import type { RuleSensor } from '../../../domain/rules/equipment';
+import { toHistoryThreshold } from '../../../domain/rules/threshold';
+import { MINUTE_MS, type TimeRange } from '../../../domain/time';
+import { useController, useFormatter } from '../../../state/ControllerScope';
+import { TimeSeriesChart } from '../../../ui/chart/TimeSeriesChart';
+import { Row } from '../../../ui/Row';
+import { Stack } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+
+/** Runs that are closer than the range divided by this count are drawn as one band. */
+const MAX_BAND_COUNT = 150;
+const LISTED_RUN_COUNT = 3;
+
+interface BacktestResultProps {
+  rule: RuleDraft;
+  sensor: RuleSensor;
+  history: History;
+}
+
+function describeRunCount(runCount: number): string {
+  if (runCount === 0) {
+    return 'Would not have run';
+  }
+  return runCount === 1 ? 'Would have run once' : `Would have run ${runCount} times`;
+}
+
+function formatTotalDuration(ranges: TimeRange[]): string {
+  const durationMs = getTotalDurationMs(ranges);
+  return durationMs < MINUTE_MS ? 'under 1 min' : formatDuration(durationMs / MINUTE_MS);
+}
+
+export const BacktestResult = memo(function BacktestResult({
+  rule,
+  sensor,
+  history,
+}: BacktestResultProps): ReactElement {
+  const { timeZone } = useController();
+  const formatter = useFormatter();
+  const { range, gaps } = history;
+  const points = useMemo(() => downsampleHistory(history), [history]);
+  const { runs, chartData } = useMemo(() => {
+    const threshold = toHistoryThreshold(rule.threshold, sensor);
+    const runs = runBacktest({ ...rule, threshold }, history, timeZone);
+    const highlightedPeriods = mergeCloseRuns(runs, getTotalDurationMs([history.range]) / MAX_BAND_COUNT);
+    return {
+      runs,
+      chartData: { quantity: sensor, range: history.range, points, threshold, highlightedPeriods },
+    };
+  }, [rule, sensor, history, points, timeZone]);
+
+  const title = describeRunCount(runs.length);
+  const formatTimestamp = (timeMs: number): string => formatter.formatTimestamp(timeMs, range.endMs);
+  const latestStarts = runs.slice(-LISTED_RUN_COUNT).map(({ startMs }) => formatTimestamp(startMs));
+  return (
+    <Stack gap="xs">
+      <Row wrap justify="space-between" gap="xs">
+        <Text role="heading" weight="bold">
+          {title}
+        </Text>
+        {runs.length > 0 && (
+          <Text variant="caption" color="textMuted">{`${formatTotalDuration(runs)} in total`}</Text>
+        )}
+      </Row>
+      <TimeSeriesChart
+        isCompact
+        data={chartData}
+        formatter={formatter}
+        accessibilityLabel={`Chart of ${sensor.label}. ${title}.`}
+      />
+      <Row justify="space-between" gap="md">
+        <Text variant="caption" color="textMuted">
+          {formatTimestamp(range.startMs)}
+        </Text>
+        <Text variant="caption" color="textMuted" align="right">
+          {formatTimestamp(range.endMs)}
+        </Text>
+      </Row>
+      {runs.length > 0 && (
+        <Text variant="caption">
+          {`${runs.length > LISTED_RUN_COUNT ? 'Latest starts' : 'Starting'}: ${latestStarts.join(' · ')}`}
+        </Text>
+      )}
+      {gaps.length > 0 && (
+        <Text variant="caption" color="warning">
+          {`No readings for ${formatTotalDuration(gaps)}, so it may have run more often.`}
+        </Text>
+      )}
+    </Stack>
+  );
+});
