@@ -1,30 +1,31 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { LockGate } from './features/lock/LockGate';
+import { retainScreenWhileSharing } from './features/lock/retainScreenWhileSharing';
+import { RecoveryBoundary } from './features/recovery/RecoveryBoundary';
+import { useLaunch } from './features/recovery/useLaunch';
 import { AppNavigation } from './navigation/AppNavigation';
 import { PlatformServicesContext, usePlatformServices } from './platform/PlatformServicesContext';
 import type { PlatformServices } from './platform/services';
-import { openAppRuntime, type AppRuntime } from './state/appRuntime';
-import { AppRuntimeContext } from './state/AppRuntimeContext';
+import type { AppLock } from './state/lock/appLock';
+import { useOpenedAppLock } from './state/lock/useOpenedAppLock';
 import { FONTS } from './ui/fonts';
 import { useTheme } from './ui/theme';
 
-function AppContent(): ReactNode {
+function AppContent({ appLock }: { appLock: AppLock }): ReactNode {
   const services = usePlatformServices();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const [runtime, setRuntime] = useState<AppRuntime | null>(null);
-  const isReady = runtime !== null && (areFontsLoaded || fontError !== null);
-
-  useEffect(() => {
-    const runtimePromise = openAppRuntime(services);
-    void runtimePromise.then(setRuntime);
-    return () => void runtimePromise.then((openedRuntime) => openedRuntime.dispose());
-  }, [services]);
+  const { result, relaunch } = useLaunch(appLock);
+  const isReady = result !== null && (areFontsLoaded || fontError !== null);
+  const screenServices = useMemo(
+    () => ({ ...services, fileSharer: retainScreenWhileSharing(services.fileSharer, appLock) }),
+    [services, appLock],
+  );
 
   useEffect(() => {
     if (isReady) {
@@ -34,13 +35,21 @@ function AppContent(): ReactNode {
 
   return (
     isReady && (
-      <AppRuntimeContext value={runtime}>
-        <QueryClientProvider client={runtime.queryClient}>
-          <AppNavigation />
-        </QueryClientProvider>
-      </AppRuntimeContext>
+      <PlatformServicesContext value={screenServices}>
+        <LockGate appLock={appLock}>
+          <RecoveryBoundary result={result} relaunch={relaunch}>
+            <AppNavigation />
+          </RecoveryBoundary>
+        </LockGate>
+      </PlatformServicesContext>
     )
   );
+}
+
+/** The lock opens before the rest of the state, so that it also guards the recovery screens. */
+function AppLockLoader(): ReactNode {
+  const appLock = useOpenedAppLock();
+  return appLock && <AppContent appLock={appLock} />;
 }
 
 export function App({ platformServices }: { platformServices: PlatformServices }): ReactElement {
@@ -51,7 +60,7 @@ export function App({ platformServices }: { platformServices: PlatformServices }
         <SafeAreaProvider>
           <KeyboardProvider>
             <StatusBar style="auto" />
-            <AppContent />
+            <AppLockLoader />
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -15,9 +15,9 @@ export class FakeTokenStore extends FakeStorage implements TokenStore {
     this.writeEntry(serial, null);
   }
 
-  async deleteAllTokens(): Promise<void> {
-    for (const serial of [...this.entries.keys()]) {
-      this.writeEntry(serial, null);
-    }
+  async deleteTokensExcept(keptSerials: string[]): Promise<string[]> {
+    const serials = [...this.entries.keys()].filter((serial) => !keptSerials.includes(serial));
+    serials.forEach((serial) => this.writeEntry(serial, null));
+    return serials;
   }
 }

@@ -10,6 +10,6 @@ export interface TokenStore {
   getToken(serial: string): Promise<string | null>;
   setToken(serial: string, token: string): Promise<void>;
   deleteToken(serial: string): Promise<void>;
-  /** Includes tokens that an earlier installation left in the keychain. */
-  deleteAllTokens(): Promise<void>;
+  /** Includes tokens that an earlier installation left in the keychain. Resolves with the deleted serials. */
+  deleteTokensExcept(keptSerials: string[]): Promise<string[]>;
 }

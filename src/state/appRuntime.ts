@@ -1,11 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
-import { createStore } from 'zustand';
 
 import type { Toaster } from '../platform/device';
 import type { PlatformServices } from '../platform/services';
-import type { ActivityStore, Activity } from './activityStore';
+import type { ActivityStore } from './activityStore';
 import { ControllerRegistry } from './controllerRegistry';
 import { openControllersStore, type ControllersStore } from './controllersStore';
+import type { AppLock } from './lock/appLock';
 import { openSettingsStore, type AppSettings } from './settingsStore';
 import { startCacheWriter } from './storage/cacheWriter';
 import { ControllerCache } from './storage/controllerCache';
@@ -14,7 +14,7 @@ import { STORAGE_FAILURE_TOAST } from './storage/storageError';
 
 export type RuntimeServices = Pick<
   PlatformServices,
-  'fetch' | 'tokenStore' | 'keyValueStore' | 'appLifecycle' | 'toaster' | 'deviceSettings'
+  'fetch' | 'tokenStore' | 'keyValueStore' | 'toaster' | 'deviceSettings'
 >;
 
 /** The app's state for one launch. */
@@ -22,11 +22,17 @@ export interface AppRuntime {
   settingsStore: PersistedStore<AppSettings>;
   controllersStore: ControllersStore;
   activityStore: ActivityStore;
+  appLock: AppLock;
   registry: ControllerRegistry;
   queryClient: QueryClient;
-  /** Shows nothing while the app is locked. */
+  /** Shows nothing while the lock hides the app's content. */
   showToast: Toaster['showToast'];
   dispose(): void;
+}
+
+export interface LaunchOptions {
+  /** Deletes the cached readings and queries instead of restoring them. */
+  isCacheDiscarded?: boolean;
 }
 
 function createQueryClient(): QueryClient {
@@ -39,27 +45,21 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** Loads the stored state. Rejects with a `StorageError` when the controllers or settings are unreadable. */
-export async function openAppRuntime(services: RuntimeServices): Promise<AppRuntime> {
-  const { keyValueStore, appLifecycle, toaster } = services;
+/** Loads the stored state. Rejects with a `StorageReadError` when the controllers or settings are unreadable. */
+export async function openAppRuntime(
+  services: RuntimeServices,
+  appLock: AppLock,
+  { isCacheDiscarded = false }: LaunchOptions = {},
+): Promise<AppRuntime> {
+  const { keyValueStore, toaster } = services;
+  const { activityStore } = appLock;
   const [settingsStore, controllersStore] = await Promise.all([
     openSettingsStore(services),
     openControllersStore(keyValueStore),
   ]);
 
-  const activityStore = createStore<Activity>(() => ({
-    isForeground: appLifecycle.getState() !== 'background',
-    isLocked: false,
-  }));
-  const unsubscribeFromLifecycle = appLifecycle.subscribe((state) => {
-    // iOS passes through `inactive` in both directions, and for every system dialog.
-    if (state !== 'inactive') {
-      activityStore.setState({ isForeground: state === 'active' });
-    }
-  });
-
   function showToast(title: string, kind: 'success' | 'error'): void {
-    if (!activityStore.getState().isLocked) {
+    if (!appLock.isContentHidden) {
       toaster.showToast(title, kind);
     }
   }
@@ -67,7 +67,7 @@ export async function openAppRuntime(services: RuntimeServices): Promise<AppRunt
   const queryClient = createQueryClient();
   const cache = new ControllerCache(keyValueStore, queryClient);
   const registry = new ControllerRegistry({ services, controllersStore, activityStore, queryClient, cache });
-  await registry.restoreSessions();
+  await registry.restoreSessions({ isCacheDiscarded });
 
   const stopCacheWriter = startCacheWriter({
     cache,
@@ -80,12 +80,12 @@ export async function openAppRuntime(services: RuntimeServices): Promise<AppRunt
     settingsStore,
     controllersStore,
     activityStore,
+    appLock,
     registry,
     queryClient,
     showToast,
     dispose() {
       stopCacheWriter();
-      unsubscribeFromLifecycle();
       registry.dispose();
       queryClient.clear();
     },

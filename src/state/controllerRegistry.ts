@@ -25,7 +25,7 @@ interface RegistryOptions {
 
 /**
  * Keeps one session per saved controller. The record is written last and removed last, so a kill between two
- * writes leaves at worst an unused token, or a controller that asks to be paired again.
+ * writes leaves at worst a token that the next launch deletes, or a controller that asks to be paired again.
  */
 export class ControllerRegistry {
   readonly sessions = new Map<string, ControllerSession>();
@@ -37,18 +37,16 @@ export class ControllerRegistry {
     );
   }
 
-  async restoreSessions(): Promise<void> {
+  async restoreSessions({ isCacheDiscarded }: { isCacheDiscarded: boolean }): Promise<void> {
     const { services, controllersStore, cache } = this.options;
     const { controllers } = controllersStore.getState();
-    if (controllers.length === 0) {
-      // The iOS keychain outlives an uninstall. After a failure, the next launch without controllers retries.
-      await services.tokenStore.deleteAllTokens().catch(() => undefined);
-    }
+    // A failed deletion must not prevent the launch. The next launch repeats it.
+    await this.deleteOrphanedData().catch(() => undefined);
     await Promise.all(
       controllers.map(async (controller) => {
         const [token, lastPoll] = await Promise.all([
           services.tokenStore.getToken(controller.id).catch(() => null),
-          cache.restore(controller.id),
+          isCacheDiscarded ? cache.discard(controller.id) : cache.restore(controller.id),
         ]);
         this.openSession(controller, token, lastPoll);
       }),
@@ -89,6 +87,14 @@ export class ControllerRegistry {
   dispose(): void {
     this.unsubscribeFromControllers();
     this.sessions.forEach((session) => session.dispose());
+  }
+
+  /** Deletes what an uninstall on iOS, a kill during pairing or a reset of the controllers left behind. */
+  private async deleteOrphanedData(): Promise<void> {
+    const { services, controllersStore, cache } = this.options;
+    const savedIds = controllersStore.getState().controllers.map(({ id }) => id);
+    const orphanedIds = await services.tokenStore.deleteTokensExcept(savedIds);
+    await Promise.all(orphanedIds.map((id) => cache.remove(id)));
   }
 
   private openSession(

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { TimeOfDay } from '../domain/timeWindow';
@@ -25,8 +25,16 @@ export function TimeField({
   onChange,
   ...field
 }: TimeFieldProps): ReactElement {
-  const { TimePicker } = usePlatformServices();
+  const { TimePicker, appLifecycle } = usePlatformServices();
   const [isOpen, setIsOpen] = useState(false);
+
+  // The app may be locked when it returns, and a picker must not stay open across that.
+  useEffect(
+    () =>
+      isOpen ? appLifecycle.subscribe((state) => state === 'background' && setIsOpen(false)) : undefined,
+    [appLifecycle, isOpen],
+  );
+
   return (
     <View>
       <PickerField

@@ -25,15 +25,19 @@ jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
   },
 }));
 
+const serialsArbitrary = fc.uniqueArray(
+  fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('a:b', 'a_58_b', 'a_b', 'a,b')),
+  { minLength: 2, maxLength: 4 },
+);
+
 beforeEach(() => {
   mockKeychain.entries.clear();
   mockKeychain.remainingWriteCount = Infinity;
 });
 
 it('keeps a separate token for any two serials', async () => {
-  const serial = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('a:b', 'a_58_b', 'a_b', 'a,b'));
   await fc.assert(
-    fc.asyncProperty(fc.uniqueArray(serial, { minLength: 2, maxLength: 4 }), async (serials) => {
+    fc.asyncProperty(serialsArbitrary, async (serials) => {
       const store = createTokenStore();
 
       await Promise.all(serials.map((serial) => store.setToken(serial, `token of ${serial}`)));
@@ -41,6 +45,21 @@ it('keeps a separate token for any two serials', async () => {
       expect(await Promise.all(serials.map(store.getToken))).toEqual(
         serials.map((serial) => `token of ${serial}`),
       );
+    }),
+  );
+});
+
+it('keeps the tokens of the given serials and reports the others as deleted', async () => {
+  await fc.assert(
+    fc.asyncProperty(serialsArbitrary, async ([keptSerial, ...otherSerials]) => {
+      mockKeychain.entries.clear();
+      const store = createTokenStore();
+      await Promise.all([keptSerial!, ...otherSerials].map((serial) => store.setToken(serial, 'token')));
+
+      const deletedSerials = await store.deleteTokensExcept([keptSerial!]);
+
+      expect(deletedSerials).toEqual(otherSerials);
+      expect(await store.getToken(keptSerial!)).toBe('token');
     }),
   );
 });
@@ -65,7 +84,7 @@ it('purges tokens that an earlier installation wrote concurrently', async () => 
   const earlierStore = createTokenStore();
   await Promise.all(['GC:A1', 'GC,B2', 'GC C3'].map((serial) => earlierStore.setToken(serial, 'token')));
 
-  await createTokenStore().deleteAllTokens();
+  await createTokenStore().deleteTokensExcept([]);
 
   expect(mockKeychain.entries.size).toBe(0);
 });
@@ -79,11 +98,11 @@ it.each([0, 1, 2, 3, 4, 5, 6, 7])(
       killedStore.setToken('GC:A1', 'first'),
       killedStore.setToken('GC:B2', 'second'),
       killedStore.deleteToken('GC:A1'),
-      killedStore.deleteAllTokens(),
+      killedStore.deleteTokensExcept([]),
     ]);
     mockKeychain.remainingWriteCount = Infinity;
 
-    await createTokenStore().deleteAllTokens();
+    await createTokenStore().deleteTokensExcept([]);
 
     expect(mockKeychain.entries.size).toBe(0);
   },

@@ -14,6 +14,10 @@ function getTokenKey(serial: string): string {
   return `token.${serial.replace(/[^A-Za-z0-9.-]/g, (character) => `_${character.charCodeAt(0)}_`)}`;
 }
 
+function getSerial(tokenKey: string): string {
+  return tokenKey.replace('token.', '').replace(/_(\d+)_/g, (_, code) => String.fromCharCode(Number(code)));
+}
+
 async function readIndex(): Promise<string[]> {
   const index = await SecureStore.getItemAsync(INDEX_KEY, OPTIONS);
   return index ? index.split(INDEX_SEPARATOR) : [];
@@ -44,6 +48,14 @@ async function deleteTokens(keys: string[]): Promise<void> {
   await writeIndex((await readIndex()).filter((key) => !keys.includes(key)));
 }
 
+async function deleteTokensExcept(keptSerials: string[]): Promise<string[]> {
+  const keys = (await readIndex()).filter((key) => !keptSerials.includes(getSerial(key)));
+  if (keys.length > 0) {
+    await deleteTokens(keys);
+  }
+  return keys.map(getSerial);
+}
+
 export function createTokenStore(): TokenStore {
   // Concurrent read-modify-write cycles of the index would lose keys.
   const queue = new PQueue({ concurrency: 1 });
@@ -51,6 +63,6 @@ export function createTokenStore(): TokenStore {
     getToken: (serial) => queue.add(() => SecureStore.getItemAsync(getTokenKey(serial), OPTIONS)),
     setToken: (serial, token) => queue.add(() => writeToken(getTokenKey(serial), token)),
     deleteToken: (serial) => queue.add(() => deleteTokens([getTokenKey(serial)])),
-    deleteAllTokens: () => queue.add(async () => deleteTokens(await readIndex())),
+    deleteTokensExcept: (keptSerials) => queue.add(() => deleteTokensExcept(keptSerials)),
   };
 }

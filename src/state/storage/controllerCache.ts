@@ -85,6 +85,11 @@ export class ControllerCache {
     });
   }
 
+  /** Use instead of `restore` to start empty. A cache that cannot be deleted is replaced by the next save. */
+  async discard(controllerId: string): Promise<undefined> {
+    await this.remove(controllerId).catch(() => undefined);
+  }
+
   remove(controllerId: string): Promise<void> {
     const key = getCacheKey(controllerId);
     return runStorageWrite(key, () => this.storage.removeItem(key));

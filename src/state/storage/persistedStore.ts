@@ -32,7 +32,7 @@ export function createPersistedStore<State>(
   };
 }
 
-/** Rejects with a `StorageError` when the stored state is unreadable, so that it is never overwritten unasked. */
+/** Rejects with a `StorageReadError` when the stored state is unreadable, so that it is never overwritten unasked. */
 export async function openPersistedStore<State>(
   storage: KeyValueStore,
   { key, schema, defaultState }: { key: string; schema: yup.Schema<State>; defaultState: State },

@@ -11,6 +11,15 @@ export class StorageError extends Error {
   }
 }
 
+export class StorageReadError extends StorageError {
+  constructor(
+    key: string,
+    readonly reason: 'unavailable' | 'corrupt' | 'newerVersion',
+  ) {
+    super('read', key);
+  }
+}
+
 export async function runStorageWrite(key: string, write: () => Promise<void>): Promise<void> {
   try {
     await write();
