@@ -76,10 +76,10 @@ export function CurrentReading({ reading }: { reading: Reading }): ReactElement 
         <Text variant="title" weight="medium" color="textMuted">
           {formatter.formatUnit(reading)}
         </Text>
+        {reading.calculatedFrom && <Tag label="calculated" />}
       </Row>
       <Row gap="sm" wrap>
         {statusTag && <Tag {...statusTag} />}
-        {reading.calculatedFrom && <Tag label="calculated" />}
         <Text variant="caption" color="textMuted">
           {details.filter(Boolean).join(' · ')}
         </Text>

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { HistorySummary } from '../../domain/history/summary';
@@ -14,13 +14,14 @@ import { spacing } from '../../ui/theme';
 import { ChartLegend } from './ChartLegend';
 import {
   describeChart,
+  describeRange,
   listNotes,
   listOverallStatistics,
   listProfileStatistics,
   type DescriptionContext,
 } from './describeHistory';
 
-const NO_PROFILE_NOTE = 'No profile is active, so there are no targets to compare with.';
+const NO_PROFILE_NOTE = 'No profile is active, so there are no targets.';
 
 interface HistoryCardsProps {
   summary: HistorySummary;
@@ -28,6 +29,8 @@ interface HistoryCardsProps {
   periodPhrase: string;
   focusRange: TimeRange | undefined;
   isCurrent: boolean;
+  /** Replaces the legend, so that the chart does not move when the download ends. */
+  progress: ReactNode;
 }
 
 export function HistoryCards({
@@ -36,6 +39,7 @@ export function HistoryCards({
   periodPhrase,
   focusRange,
   isCurrent,
+  progress,
 }: HistoryCardsProps): ReactElement {
   const { type, unit } = context.reading;
   const { comparison } = summary;
@@ -55,13 +59,18 @@ export function HistoryCards({
   return (
     <>
       <Card gap="sm">
+        {data.highlightedPeriods?.map((range) => (
+          <Text key={range.startMs} variant="caption" weight="bold">
+            {`Event ${describeRange(range, context)}`}
+          </Text>
+        ))}
         <TimeSeriesChart
           data={data}
           formatter={context.formatter}
           accessibilityLabel={describeChart(summary, periodPhrase, context)}
           isMuted={!isCurrent}
         />
-        <ChartLegend data={data} />
+        {progress ?? <ChartLegend data={data} />}
       </Card>
       <Card>
         <StatisticsRow items={listOverallStatistics(summary, context)} />

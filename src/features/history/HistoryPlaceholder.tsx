@@ -25,12 +25,12 @@ export function DownloadProgress({ text, progress }: { text: string; progress: n
   );
 }
 
-export function LoadingHistory({ text, progress }: { text: string; progress: number }): ReactElement {
+export function LoadingHistory({ progress }: { progress: number }): ReactElement {
   return (
     <>
       <Card>
         <Skeleton height={CHART_HEIGHTS.regular - 20} style={styles.chart} />
-        <DownloadProgress text={text} progress={progress} />
+        <DownloadProgress text="Loading history…" progress={progress} />
       </Card>
       <Skeleton height={STATISTICS_CARD_HEIGHT} />
       <Skeleton height={STATISTICS_CARD_HEIGHT} />

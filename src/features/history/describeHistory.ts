@@ -1,8 +1,11 @@
-import type { Formatter } from '../../domain/formatter';
+import { formatAge, type Formatter } from '../../domain/formatter';
 import type { HistorySummary, ProfileComparison } from '../../domain/history/summary';
 import type { Reading } from '../../domain/reading';
-import type { TimeRange } from '../../domain/time';
+import { MINUTE_MS, type TimeRange } from '../../domain/time';
 import type { Statistic } from '../../ui/StatisticsRow';
+
+/** A longer unit, such as µmol/m²/s, does not fit three columns. It stands beside the current value. */
+const MAX_COLUMN_UNIT_LENGTH = 4;
 
 export interface DescriptionContext {
   reading: Reading;
@@ -17,29 +20,56 @@ export function describeRange(
   return `from ${formatter.formatTimestamp(startMs, nowMs)} to ${formatter.formatTimestamp(endMs, nowMs)}`;
 }
 
+function formatStatistic(value: number | null, { reading, formatter }: DescriptionContext): string {
+  return reading.unit.length > MAX_COLUMN_UNIT_LENGTH
+    ? formatter.formatValue(reading.type, value)
+    : formatter.formatValueWithUnit(reading, value);
+}
+
+/** Returns the age of a chart that is not current, and the parts of it that could not be downloaded. */
+export function describeMissingData(
+  { range, missingRanges }: HistorySummary,
+  isCurrent: boolean,
+  context: DescriptionContext,
+): string {
+  const { formatter, nowMs } = context;
+  const missingTail = isCurrent ? undefined : missingRanges.find(({ endMs }) => endMs === range.endMs);
+  const lastMs = missingTail?.startMs ?? range.endMs;
+  const age = nowMs - lastMs < MINUTE_MS ? '' : `, ${formatAge(nowMs - lastMs)}`;
+  const rangeTexts = missingRanges
+    .filter((missingRange) => missingRange !== missingTail)
+    .map((missingRange) => describeRange(missingRange, context));
+  return [
+    !isCurrent && `This chart ends at ${formatter.formatTimestamp(lastMs, nowMs)}${age}.`,
+    rangeTexts.length > 0 && `Readings ${rangeTexts.join(' and ')} are missing.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 export function listOverallStatistics(
   { statistics }: HistorySummary,
-  { reading, formatter }: DescriptionContext,
+  context: DescriptionContext,
 ): Statistic[] {
   return [
-    { label: 'Min', value: formatter.formatValueWithUnit(reading, statistics?.min ?? null) },
-    { label: 'Average', value: formatter.formatValueWithUnit(reading, statistics?.average ?? null) },
-    { label: 'Max', value: formatter.formatValueWithUnit(reading, statistics?.max ?? null) },
+    { label: 'Min', value: formatStatistic(statistics?.min ?? null, context) },
+    { label: 'Average', value: formatStatistic(statistics?.average ?? null, context) },
+    { label: 'Max', value: formatStatistic(statistics?.max ?? null, context) },
   ];
 }
 
 export function listProfileStatistics(
   comparison: ProfileComparison,
-  { reading, formatter }: DescriptionContext,
+  context: DescriptionContext,
 ): Statistic[] {
   const { dayAverage, nightAverage, inRangePercent } = comparison;
   const averages = [
-    { label: 'Day average', value: formatter.formatValueWithUnit(reading, dayAverage) },
-    { label: 'Night average', value: formatter.formatValueWithUnit(reading, nightAverage) },
+    { label: 'Day average', value: formatStatistic(dayAverage, context) },
+    { label: 'Night average', value: formatStatistic(nightAverage, context) },
   ];
   return inRangePercent === null
     ? averages
-    : [...averages, { label: 'In range', value: `${formatter.formatNumber(inRangePercent)} %` }];
+    : [...averages, { label: 'In range', value: `${context.formatter.formatNumber(inRangePercent)} %` }];
 }
 
 function describeGaps({ longestGap, gapCount }: HistorySummary, context: DescriptionContext): string | null {

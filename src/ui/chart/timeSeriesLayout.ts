@@ -63,8 +63,9 @@ function calculateValueAxis(data: TimeSeriesData, formatter: Formatter): ValueRa
   const max = Math.max(min, ...values);
   // A minimum span keeps sensor noise from filling the chart, and gives a constant value an axis.
   const span = Math.max(max - min, Math.abs(max) / 10) || 1;
-  const center = (min + max) / 2;
-  return { min: center - span * (0.5 + AXIS_PADDING.bottom), max: center + span * (0.5 + AXIS_PADDING.top) };
+  const centeredMin = (min + max - span) / 2;
+  const axisMin = min >= 0 ? Math.max(centeredMin, 0) : centeredMin;
+  return { min: axisMin - span * AXIS_PADDING.bottom, max: axisMin + span * (1 + AXIS_PADDING.top) };
 }
 
 /** Fixes the plot area, so that touches map to times without asking ECharts. */

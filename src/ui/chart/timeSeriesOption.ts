@@ -27,6 +27,7 @@ interface OptionContext {
 type MarkArea = Extract<NonNullable<MarkAreaComponentOption['data']>[number], unknown[]>;
 
 const DARK_PERIOD_LABEL = 'Lights off';
+const DARK_PERIOD_LABEL_WIDTH_EM = 5;
 const TICK_LABEL_SPACING = 12;
 const MIN_HIGHLIGHT_WIDTH = 3;
 const MARKER_SIZES = { isolated: 4, last: 9 };
@@ -34,7 +35,7 @@ const MARKER_SIZES = { isolated: 4, last: 9 };
 function createMarkAreas({ data, layout, colors, textStyle, formatter }: OptionContext): MarkArea[] {
   const { quantity, range, darkPeriods = [], targetPeriods = [], highlightedPeriods = [] } = data;
   const msPerPoint = (range.endMs - range.startMs) / layout.plot.width;
-  const labelSpanMs = estimateTextWidth(DARK_PERIOD_LABEL, textStyle.fontSize) * msPerPoint;
+  const labelSpanMs = DARK_PERIOD_LABEL_WIDTH_EM * textStyle.fontSize * msPerPoint;
   const createDarkArea = ({ startMs, endMs }: TimeRange): MarkArea => [
     {
       xAxis: startMs,
@@ -103,6 +104,9 @@ function createAxes(context: OptionContext): Pick<ChartOption, 'xAxis' | 'yAxis'
     axisLine: { show: false, onZero: false },
     axisTick: { show: false },
   } as const;
+  const { min, max } = layout.valueAxis;
+  // The surface would clip the label of a higher tick.
+  const maxLabeledValue = max - ((max - min) * textStyle.fontSize) / 2 / layout.plot.height;
   const axisLabel = { ...textStyle, margin: AXIS_LABEL_MARGIN };
   return {
     // A time axis would place ticks in the phone's time zone, not the controller's.
@@ -127,7 +131,8 @@ function createAxes(context: OptionContext): Pick<ChartOption, 'xAxis' | 'yAxis'
         ...axisLabel,
         showMinLabel: false,
         showMaxLabel: false,
-        formatter: (value: number) => formatAxisValue(value, data, formatter),
+        formatter: (value: number) =>
+          value > maxLabeledValue ? '' : formatAxisValue(value, data, formatter),
       },
     },
   };
