@@ -1,1 +1,3 @@
-export const profileRoutes = {};
+import { ProfileEditorScreen } from './editor/ProfileEditorScreen';
+
+export const profileRoutes = { ProfileEditor: ProfileEditorScreen };

@@ -17,7 +17,9 @@ export function getProfilesQuery({ controllerId, client }: ControllerSession): L
   };
 }
 
-export function useProfiles(options: { refetchInterval?: number } = {}): UseQueryResult<Profile[]> {
+export function useProfiles(
+  options: { refetchInterval?: number; refetchOnMount?: 'always' } = {},
+): UseQueryResult<Profile[]> {
   return useQuery({ ...getProfilesQuery(useSession()), enabled: useCanRequest(), ...options });
 }
 

@@ -8,6 +8,7 @@ import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { DeleteRecordSheet } from './DeleteRecordSheet';
+import { EditorConnectionNotice } from './EditorConnectionNotice';
 import type { NamedDraft, StoredRecord } from './recordTypes';
 import { SaveConflictSheet } from './SaveConflictSheet';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
@@ -71,6 +72,7 @@ export function RecordEditor<
         )
       }
     >
+      <EditorConnectionNotice />
       {children}
       {deleteRestriction ? <Notice icon={Trash} message={deleteRestriction} /> : null}
       {initialItem && !deleteRestriction && (

@@ -9,6 +9,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { useFormatter } from '../ControllerScope';
 import { describeFailure } from '../describeFailure';
 import { useLiveState } from '../liveHooks';
@@ -24,7 +25,7 @@ interface RecordListStatusProps {
 
 /**
  * Goes above a list of records. Without data it is the loading, offline or error state; with cached data that
- * cannot be refreshed it is a notice; otherwise it renders nothing.
+ * cannot be refreshed it gives their age; otherwise it renders nothing.
  */
 export function RecordListStatus({ pluralNoun, query }: RecordListStatusProps): ReactElement | null {
   const formatter = useFormatter();
@@ -36,7 +37,11 @@ export function RecordListStatus({ pluralNoun, query }: RecordListStatusProps): 
   if (query.data) {
     const title = `Showing ${pluralNoun} as of ${formatter.formatTimestamp(query.dataUpdatedAt, nowMs)}`;
     if (isDisconnected) {
-      return <Notice icon={WifiOff} title={title} message="Changes need a connection to the controller." />;
+      return (
+        <Text variant="caption" color="textMuted" align="center">
+          {title}
+        </Text>
+      );
     }
     return cause ? <Notice tone="warning" title={title} message={cause} actions={[retryAction]} /> : null;
   }

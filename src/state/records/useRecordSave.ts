@@ -22,6 +22,8 @@ export interface RecordForm<
   toValues(item: Item): Values;
   /** Returns the visible form field for a key of a 422 response, or null to show its message at form level. */
   findFieldName(errorKey: string): FieldPath<Values> | null;
+  /** Replaces the toast that confirms a save. */
+  savedTitle?: string;
 }
 
 interface RecordSave<Item> {
@@ -40,7 +42,7 @@ export function useRecordSave<
   Item extends StoredRecord<Draft>,
   Values extends FieldValues,
 >(
-  { type, initialItem, form, toDraft, toValues, findFieldName }: RecordForm<Draft, Item, Values>,
+  { type, initialItem, form, toDraft, toValues, findFieldName, savedTitle }: RecordForm<Draft, Item, Values>,
   onSaved: () => void,
 ): RecordSave<Item> {
   const writer = useRecordWriter(type);
@@ -68,7 +70,7 @@ export function useRecordSave<
   async function saveValues(values: Values, item: Item | null): Promise<void> {
     const draft = toDraft(values, sourceItem);
     const result = await (item ? writer.updateRecord(draft, item) : writer.createRecord(draft));
-    const titles = { success: `${type.label} saved`, failure: `${type.label} not saved` };
+    const titles = { success: savedTitle ?? `${type.label} saved`, failure: `${type.label} not saved` };
     if (result.outcome === 'changedElsewhere' || result.outcome === 'deletedElsewhere') {
       setConflict(result);
     } else if (status.reportResult(result, titles, showFieldErrors(result))) {

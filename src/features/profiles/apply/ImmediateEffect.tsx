@@ -1,0 +1,59 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import type { ReactElement } from 'react';
+
+import type { LightScheduleEntry } from '../../../domain/profile';
+import { getImmediateLightChanges, type LightChange } from '../../../domain/profiles/applyEffects';
+import { SECOND_MS } from '../../../domain/time';
+import { useController } from '../../../state/ControllerScope';
+import { useLiveState } from '../../../state/liveHooks';
+import { useNow } from '../../../state/useNow';
+import { Notice } from '../../../ui/Notice';
+
+const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
+
+function describeChange({ light, kind, level }: LightChange): string {
+  switch (kind) {
+    case 'turnsOn':
+      return light.dimmable ? `on at ${level} %` : 'on';
+    case 'turnsOff':
+      return 'off';
+    case 'changesLevel':
+      return `to ${level} %`;
+  }
+}
+
+/** Returns one line per distinct change, such as "Light 1, Light 2: off". */
+function describeChanges(changes: LightChange[]): string {
+  return [...new Set(changes.map(describeChange))]
+    .map((description) => {
+      const matchingChanges = changes.filter((change) => describeChange(change) === description);
+      return `${matchingChanges.map(({ light }) => light.label).join(', ')}: ${description}`;
+    })
+    .join('\n');
+}
+
+/** Says which lights switch at the moment that `schedule` is applied. */
+export function ImmediateEffect({ schedule }: { schedule: LightScheduleEntry[] }): ReactElement {
+  const { timeZone } = useController();
+  const nowMs = useNow(REFRESH_INTERVAL_MS);
+  const channels = useLiveState((state) => state.channels);
+  const isLive = useLiveState(({ status }) => status === 'Online');
+
+  if (!isLive) {
+    return (
+      <Notice
+        tone="warning"
+        icon={Lightbulb}
+        title="Lights may switch now"
+        message="There is no live data from the controller to tell."
+      />
+    );
+  }
+  const changes = getImmediateLightChanges(schedule, channels, nowMs, timeZone);
+  if (changes.length === 0) {
+    return <Notice icon={Lightbulb} title="No light changes now" />;
+  }
+  return (
+    <Notice tone="warning" icon={Lightbulb} title="Lights change now" message={describeChanges(changes)} />
+  );
+}

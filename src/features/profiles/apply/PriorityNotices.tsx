@@ -1,0 +1,67 @@
+import Hand from 'lucide-react-native/icons/hand';
+import Workflow from 'lucide-react-native/icons/workflow';
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Channel } from '../../../domain/channel';
+import type { Rule } from '../../../domain/rule';
+import { findDrivingRule } from '../../../domain/rules/drivingRule';
+import { MINUTE_MS } from '../../../domain/time';
+import { useFormatter } from '../../../state/ControllerScope';
+import { useLiveState } from '../../../state/liveHooks';
+import { useRules } from '../../../state/queries/rules';
+import { useNow } from '../../../state/useNow';
+import { Notice } from '../../../ui/Notice';
+
+function OverrideNotice({ channels }: { channels: Channel[] }): ReactNode {
+  const formatter = useFormatter();
+  const nowMs = useNow(MINUTE_MS);
+  const lines = channels
+    .filter(({ mode }) => mode === 'Manual')
+    .map(({ label, on, overrideUntilMs }) => {
+      const end =
+        overrideUntilMs === null ? 'you release it' : formatter.formatTimestamp(overrideUntilMs, nowMs);
+      return `${label} stays ${on ? 'on' : 'off'} until ${end}.`;
+    });
+  return (
+    lines.length > 0 && (
+      <Notice icon={Hand} title="Manual overrides keep priority" message={lines.join('\n')} />
+    )
+  );
+}
+
+/** Returns null when no rule drives `channel` or can drive it. */
+function describeChannelRules(channel: Channel, rules: Rule[]): string | null {
+  if (channel.mode === 'Rule') {
+    const drivingRule = findDrivingRule(channel, rules);
+    return `${drivingRule ? `“${drivingRule.name}”` : 'A rule'} is driving ${channel.label} now.`;
+  }
+  const [rule, ...otherRules] = rules.filter(({ enabled, channelId }) => enabled && channelId === channel.id);
+  if (!rule) {
+    return null;
+  }
+  return `${otherRules.length > 0 ? `${otherRules.length + 1} rules` : `“${rule.name}”`} can switch ${channel.label}.`;
+}
+
+function RuleNotice({ channels }: { channels: Channel[] }): ReactNode {
+  const { data: rules, isError } = useRules();
+  const lines = channels.flatMap((channel) => describeChannelRules(channel, rules ?? []) ?? []);
+  if (!rules) {
+    lines.push(
+      isError ? 'The rules couldn’t be loaded to check which apply.' : 'Checking which rules apply…',
+    );
+  }
+  return (
+    lines.length > 0 && <Notice icon={Workflow} title="Rules keep priority" message={lines.join('\n')} />
+  );
+}
+
+/** Names the overrides and rules that take priority over any profile. */
+export function PriorityNotices(): ReactElement {
+  const channels = useLiveState((state) => state.channels);
+  return (
+    <>
+      <OverrideNotice channels={channels} />
+      <RuleNotice channels={channels} />
+    </>
+  );
+}

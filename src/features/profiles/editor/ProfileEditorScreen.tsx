@@ -1,0 +1,67 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { PHASES, type Profile, type ProfileDraft } from '../../../domain/profile';
+import { findErrorField } from '../../../domain/profiles/profileSchema';
+import { toProfileDraft, toProfileValues } from '../../../domain/profiles/profileValues';
+import { useController, useFormatter } from '../../../state/ControllerScope';
+import { useActiveProfile } from '../../../state/queries/profiles';
+import { RecordEditor } from '../../../state/records/RecordEditor';
+import { PROFILE_TYPE } from '../../../state/records/recordTypes';
+import { Card } from '../../../ui/Card';
+import { FormSelectField } from '../../../ui/FormSelectField';
+import { FormTextField } from '../../../ui/FormTextField';
+import { Notice } from '../../../ui/Notice';
+import { LightsCard } from './LightsCard';
+import { ClimateCard, IrrigationCard } from './TargetCards';
+import { useProfileForm } from './useProfileForm';
+
+const PHASE_OPTIONS = PHASES.map((phase) => ({ value: phase, label: phase }));
+const TITLES = { edit: 'Edit profile', create: 'New profile', copy: 'Copy profile' };
+
+/** `controllerId` is the controller that the profile is saved to. */
+type ProfileEditorParams = { controllerId: string } & (
+  { mode: 'edit'; source: Profile } | { mode: 'create' | 'copy'; source: ProfileDraft }
+);
+
+export function ProfileEditorScreen({
+  route: { params },
+}: StaticScreenProps<ProfileEditorParams>): ReactElement {
+  const controller = useController();
+  const formatter = useFormatter();
+  const form = useProfileForm(params.source);
+  const initialProfile = params.mode === 'edit' ? params.source : null;
+  const activeProfile = useActiveProfile();
+  const isActive = initialProfile !== null && activeProfile?.id === initialProfile.id;
+
+  return (
+    <RecordEditor
+      title={TITLES[params.mode]}
+      type={PROFILE_TYPE}
+      initialItem={initialProfile}
+      form={form}
+      toDraft={(values, sourceProfile) => toProfileDraft(values, sourceProfile ?? params.source, formatter)}
+      toValues={(profile) => toProfileValues(profile, formatter)}
+      findFieldName={(errorKey) => findErrorField(errorKey, form.getValues())}
+      savedTitle={isActive ? 'Saved and in effect' : undefined}
+      deleteRestriction={isActive ? PROFILE_TYPE.findDeleteRestriction?.(activeProfile) : null}
+    >
+      {isActive && (
+        <Notice tone="warning" title="This profile is active" message="Saved changes take effect at once." />
+      )}
+      {params.mode === 'copy' && (
+        <Notice
+          title={`Saving adds it to ${controller.name}`}
+          message="It won’t run there until you apply it."
+        />
+      )}
+      <Card gap="sm">
+        <FormTextField control={form.control} name="name" label="Name" returnKeyType="done" />
+        <FormSelectField control={form.control} name="phase" label="Phase" options={PHASE_OPTIONS} />
+      </Card>
+      <LightsCard form={form} />
+      <ClimateCard control={form.control} />
+      <IrrigationCard control={form.control} />
+    </RecordEditor>
+  );
+}

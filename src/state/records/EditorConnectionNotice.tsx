@@ -1,0 +1,23 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+
+import { Notice } from '../../ui/Notice';
+import { useController } from '../ControllerScope';
+import { useLiveState } from '../liveHooks';
+
+/** Warns that saving will fail. Renders nothing while it can succeed. */
+export function EditorConnectionNotice(): ReactNode {
+  const { name } = useController();
+  const status = useLiveState((state) => state.status);
+  if (status !== 'Offline' && status !== 'AuthFailed') {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon={WifiOff}
+      title={status === 'Offline' ? `${name} is offline` : `${name} needs its password again`}
+      message="You can keep editing, but saving needs a connection."
+    />
+  );
+}
