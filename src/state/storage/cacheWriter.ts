@@ -20,18 +20,21 @@ export function startCacheWriter({
   activityStore,
   onFailure,
 }: CacheWriterOptions): () => void {
-  const savedPollTimes = new WeakMap(
-    [...sessions.values()].map((session) => [session, session.liveStore.getState().lastSeenAtMs]),
+  function getRevision({ controllerId, liveStore }: ControllerSession): string {
+    return cache.getRevision(controllerId, liveStore.getState());
+  }
+
+  const savedRevisions = new WeakMap(
+    [...sessions.values()].map((session) => [session, getRevision(session)]),
   );
   let isFailing = false;
 
   async function saveSession(session: ControllerSession): Promise<void> {
-    const liveState = session.liveStore.getState();
-    const hasChanges = liveState.lastSeenAtMs !== (savedPollTimes.get(session) ?? null);
+    const revision = getRevision(session);
     // Removal deletes the token first, so a session without one must not recreate its cache.
-    if (hasChanges && session.hasToken) {
-      await cache.save(session.controllerId, liveState);
-      savedPollTimes.set(session, liveState.lastSeenAtMs);
+    if (revision !== savedRevisions.get(session) && session.hasToken) {
+      await cache.save(session.controllerId, session.liveStore.getState());
+      savedRevisions.set(session, revision);
     }
   }
 
