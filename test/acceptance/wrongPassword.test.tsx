@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { openDiscoveredController, submitPairForm } from '../screens/pairing/pairingActions';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 async function submitWrongPassword() {
   const app = await renderApp({ isPaired: false });
@@ -13,6 +14,14 @@ async function submitWrongPassword() {
 describe('Wrong password', () => {
   it('shows an inline error', async () => {
     await submitWrongPassword();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Wrong password/);
+  });
+
+  it('shows the error again when the same password is submitted twice', async () => {
+    await submitWrongPassword();
+
+    await pressButton('Pair');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Wrong password/);
   });

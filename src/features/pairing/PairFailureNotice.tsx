@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { usePlatformServices } from '../../platform/PlatformServicesContext';
 import { describeFailure } from '../../state/describeFailure';
 import type { PairingFailure } from '../../state/pairing/usePairing';
 import { STORAGE_FAILURE_TOAST } from '../../state/storage/storageError';
+import { useInvalidFieldRef } from '../../ui/invalidFields';
 import { Notice } from '../../ui/Notice';
 
 function describePairingFailure(
@@ -16,7 +18,7 @@ function describePairingFailure(
       return {
         title: 'Can’t reach the controller',
         message:
-          'Check the address, that the controller has power, and that this phone is on the same Wi-Fi or VPN.',
+          'Check that this phone is on the same Wi-Fi or VPN, that the controller has power, and that the address is right.',
       };
     case 'localNetworkDenied':
       return {
@@ -54,18 +56,18 @@ interface PairFailureNoticeProps {
   savedName: string | undefined;
 }
 
-/** Renders nothing for a wrong password, which the password field shows. */
-export function PairFailureNotice({ failure, savedName }: PairFailureNoticeProps): ReactElement | null {
+export function PairFailureNotice({ failure, savedName }: PairFailureNoticeProps): ReactElement {
   const { deviceSettings } = usePlatformServices();
-  if (failure.kind === 'unauthorized') {
-    return null;
-  }
+  // The form scrolls to the notice, which the keyboard may have pushed out of view.
+  const noticeRef = useInvalidFieldRef(true);
   const settingsAction = { label: 'Open settings', onPress: () => deviceSettings.openSystemSettings() };
   return (
-    <Notice
-      tone="danger"
-      {...describePairingFailure(failure, savedName)}
-      actions={failure.kind === 'localNetworkDenied' ? [settingsAction] : []}
-    />
+    <View ref={noticeRef} collapsable={false}>
+      <Notice
+        tone="danger"
+        {...describePairingFailure(failure, savedName)}
+        actions={failure.kind === 'localNetworkDenied' ? [settingsAction] : []}
+      />
+    </View>
   );
 }

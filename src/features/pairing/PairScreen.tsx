@@ -46,11 +46,14 @@ export function PairScreen({ route }: StaticScreenProps<PairingTarget>): ReactEl
     defaultValues: { password: '', name: '' },
   });
 
+  const failure = state.status === 'failed' ? state.failure : null;
+  const isWrongPassword = failure?.kind === 'unauthorized';
+
   useEffect(() => {
-    if (state.status === 'failed' && state.failure.kind === 'unauthorized') {
+    if (isWrongPassword) {
       setError('password', { message: 'Wrong password. Check it and try again.' });
     }
-  }, [state, setError]);
+  }, [failure, isWrongPassword, setError]);
 
   // The first pairing never gets here: the navigator replaces the whole stack with the Dashboard.
   useEffect(() => {
@@ -81,7 +84,7 @@ export function PairScreen({ route }: StaticScreenProps<PairingTarget>): ReactEl
       footer={<Button label="Pair" isLoading={state.status === 'pending'} onPress={submitForm} />}
       submitCount={formState.submitCount}
     >
-      {state.status === 'failed' && <PairFailureNotice failure={state.failure} savedName={slot?.name} />}
+      {failure && !isWrongPassword && <PairFailureNotice failure={failure} savedName={slot?.name} />}
       <Card gap="lg">
         <Row>
           <ControllerIdentity
@@ -93,7 +96,7 @@ export function PairScreen({ route }: StaticScreenProps<PairingTarget>): ReactEl
           control={control}
           name="password"
           label="Password"
-          hint="The controller’s own password. The app never stores it."
+          hint="The controller’s password. It’s never stored."
           secureTextEntry
           autoFocus
           returnKeyType="go"

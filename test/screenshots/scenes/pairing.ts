@@ -1,0 +1,151 @@
+import type { Page } from 'playwright-core';
+
+import { MAIN_TENT, SEEDLING_SHELF } from '../../../dev/simulator/definitions';
+import type { AppSession } from '../../browser/AppSession';
+import type { Scene } from '../scene';
+
+const LONG_NAME = 'North greenhouse, tomatoes and peppers 2';
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+function fillField(page: Page, label: string, text: string): Promise<void> {
+  return page.getByLabel(label, { exact: true }).fill(text);
+}
+
+async function scanFor(
+  { page, jumpTime }: AppSession,
+  durationMs: number,
+  expectedText: string,
+): Promise<void> {
+  await pressButton(page, 'Find controllers');
+  await page.getByText('Enter address manually').nth(1).waitFor();
+  await jumpTime(durationMs);
+  await page.getByText(expectedText).waitFor();
+}
+
+async function openPairScreen(page: Page): Promise<void> {
+  await pressButton(page, 'Find controllers');
+  await pressButton(page, /Main tent/);
+  await page.getByText('Pair controller').waitFor();
+}
+
+async function submitPassword(page: Page, password: string, expectedText: string): Promise<void> {
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Pair');
+  await page.getByText(expectedText).waitFor();
+}
+
+async function submitAddress(page: Page, host: string, port: string): Promise<void> {
+  await fillField(page, 'Host', host);
+  await fillField(page, 'Port', port);
+  await pressButton(page, 'Continue');
+}
+
+function createFailureScene(
+  name: string,
+  expectedText: string,
+  injectFault: (app: AppSession) => unknown,
+): Scene {
+  return {
+    name,
+    async prepareScreen(app) {
+      await openPairScreen(app.page);
+      await injectFault(app);
+      await submitPassword(app.page, MAIN_TENT.password, expectedText);
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  { name: 'welcome', prepareScreen: ({ page }) => page.getByText('Find controllers').waitFor() },
+  {
+    name: 'discovery-searching',
+    fakeSettings: { discoveredControllers: [] },
+    prepareScreen: (app) => scanFor(app, 2000, 'Searching your Wi-Fi'),
+  },
+  { name: 'discovery-results', prepareScreen: (app) => scanFor(app, 5000, '2 controllers found') },
+  {
+    name: 'discovery-finished',
+    definitions: [{ ...MAIN_TENT, name: LONG_NAME }, SEEDLING_SHELF],
+    async prepareScreen(app) {
+      await scanFor(app, 0, '2 controllers found');
+      await app.jumpTime(15_000);
+      await app.page.getByText('Search again').waitFor();
+    },
+  },
+  {
+    name: 'discovery-nothing-found',
+    fakeSettings: { discoveredControllers: [] },
+    prepareScreen: (app) => scanFor(app, 15_000, 'No controllers found'),
+  },
+  {
+    name: 'discovery-permission-denied',
+    fakeSettings: { localNetworkAccess: 'denied' },
+    prepareScreen: (app) => scanFor(app, 0, 'Local network access is off'),
+  },
+  {
+    name: 'discovery-unavailable',
+    fakeSettings: { discoveryFailure: 'unavailable' },
+    prepareScreen: (app) => scanFor(app, 0, 'Can’t search this network'),
+  },
+  {
+    name: 'manual-address',
+    async prepareScreen({ page }) {
+      await pressButton(page, 'Enter address manually');
+      await page.getByText('Where to find the address').waitFor();
+    },
+  },
+  {
+    name: 'manual-address-invalid',
+    async prepareScreen({ page }) {
+      await pressButton(page, 'Enter address manually');
+      await submitAddress(page, '192.168.001.010', '70000');
+      await page.getByText('Leave out leading zeros').waitFor();
+    },
+  },
+  { name: 'pair', prepareScreen: ({ page }) => openPairScreen(page) },
+  {
+    name: 'pair-pending',
+    async prepareScreen({ page, simulator }) {
+      await openPairScreen(page);
+      simulator.faults.setHang(true);
+      await fillField(page, 'Password', MAIN_TENT.password);
+      await pressButton(page, 'Pair');
+    },
+  },
+  {
+    name: 'pair-wrong-password',
+    async prepareScreen({ page }) {
+      await openPairScreen(page);
+      await submitPassword(page, 'incorrect', 'Wrong password');
+    },
+  },
+  createFailureScene('pair-unreachable', 'Can’t reach the controller', ({ simulator }) =>
+    simulator.faults.powerOff(),
+  ),
+  createFailureScene(
+    'pair-permission-denied',
+    'Local network access is off',
+    ({ simulator, configureFakes }) => {
+      simulator.faults.powerOff();
+      return configureFakes({ localNetworkAccess: 'denied' });
+    },
+  ),
+  createFailureScene('pair-not-a-controller', 'isn’t a grow controller', ({ simulator }) =>
+    simulator.faults.setInterceptor(() => new Response('<html>Router</html>')),
+  ),
+  createFailureScene('pair-storage-failure', 'Can’t save to this phone', ({ configureFakes }) =>
+    configureFakes({ tokenStoreFailure: 'write' }),
+  ),
+  {
+    // The scene never confirms, so no request is sent.
+    name: 'pair-unencrypted',
+    async prepareScreen({ page }) {
+      await pressButton(page, 'Enter address manually');
+      await submitAddress(page, 'garden.example.net', '8080');
+      await submitPassword(page, MAIN_TENT.password, 'Send the password unencrypted?');
+    },
+  },
+];
