@@ -5,6 +5,7 @@ import { IconBadge } from '../../ui/IconBadge';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 interface ControllerIdentityProps {
   name: string;
@@ -14,9 +15,10 @@ interface ControllerIdentityProps {
 }
 
 export function ControllerIdentity({ name, details, children }: ControllerIdentityProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
     <Row gap="md" flex={1}>
-      <IconBadge icon={Sprout} size={44} />
+      {!isNarrow && <IconBadge icon={Sprout} size={44} />}
       <Stack gap="xs" flex={1}>
         <Row wrap gap="sm">
           <Text variant="heading">{name}</Text>

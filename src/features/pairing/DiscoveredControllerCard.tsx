@@ -24,7 +24,7 @@ export function DiscoveredControllerCard({ controller }: { controller: Discovere
   const address: ControllerAddress = { protocol: 'http', host, port };
   const savedController = useSavedControllers().find(({ id }) => id === serial);
   const hasNewAddress = savedController !== undefined && !isEqual(savedController.homeAddress, address);
-  const details = [formatAddress(address), firmwareVersion && `Firmware ${firmwareVersion}`];
+  const details = [formatAddress(address), firmwareVersion && `Firmware\u00a0${firmwareVersion}`];
 
   async function openController(): Promise<void> {
     if (!savedController) {

@@ -5,6 +5,7 @@ import { useControllerScan } from '../../state/discovery/useControllerScan';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Stack } from '../../ui/Stack';
 import { DiscoveredControllerCard } from './DiscoveredControllerCard';
 import { EmptyScanResult } from './EmptyScanResult';
 import { ScanSummary } from './ScanSummary';
@@ -14,16 +15,7 @@ export function DiscoveryScreen(): ReactElement {
   const scan = useControllerScan(useIsFocused());
   const { status, controllers, restartScan } = scan;
   return (
-    <Screen
-      header={<ScreenHeader title="Find controllers" onBack={navigation.goBack} />}
-      footer={
-        <Button
-          label="Enter address manually"
-          variant="text"
-          onPress={() => navigation.navigate('ManualAddress')}
-        />
-      }
-    >
+    <Screen header={<ScreenHeader title="Find controllers" onBack={navigation.goBack} />}>
       {status !== 'scanning' && controllers.length === 0 ? (
         <EmptyScanResult status={status} onRestartScan={restartScan} />
       ) : (
@@ -32,6 +24,14 @@ export function DiscoveryScreen(): ReactElement {
       {controllers.map((controller) => (
         <DiscoveredControllerCard key={controller.serial} controller={controller} />
       ))}
+      <Stack style={{ marginTop: 'auto' }}>
+        {' '}
+        <Button
+          label="Enter address manually"
+          variant="text"
+          onPress={() => navigation.navigate('ManualAddress')}
+        />
+      </Stack>
     </Screen>
   );
 }

@@ -12,8 +12,11 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 const PROGRESS_INTERVAL_MS = 100;
+/** On a smaller screen, the rings would push the results out of view. */
+const MIN_WIDTH_FOR_RINGS = 330;
 
 function ScanProgress({ startedAtMs }: { startedAtMs: number | null }): ReactElement {
   const nowMs = useNow(PROGRESS_INTERVAL_MS);
@@ -29,10 +32,11 @@ export function ScanSummary({ scan }: { scan: ControllerScan }): ReactElement {
   const isScanning = scan.status === 'scanning';
   const hasResults = scan.controllers.length > 0;
   const title = hasResults ? describeResults(scan.controllers.length) : 'Searching your Wi-Fi…';
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_RINGS);
   useAnnouncement(title);
   return (
     <Stack gap="xs" align="center">
-      <HeroRings icon={Wifi} size={200} isPulsing={isScanning} />
+      {!isNarrow && <HeroRings icon={Wifi} size={200} isPulsing={isScanning} />}
       <Text role="heading" aria-live="polite" variant="title" align="center" style={styles.title}>
         {title}
       </Text>

@@ -9,9 +9,11 @@ import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Screen
       footer={
@@ -26,7 +28,7 @@ export function WelcomeScreen(): ReactElement {
       }
     >
       <Stack gap="xl" justify="center" style={[styles.inset, styles.content]}>
-        <HeroRings icon={Sprout} />
+        {!isNarrow && <HeroRings icon={Sprout} />}
         <Stack gap="md" style={styles.text}>
           <Text role="heading" variant="value" style={styles.headline}>
             {'Your garden,\nin your pocket'}

@@ -58,6 +58,14 @@ function createFailureScene(
   };
 }
 
+async function openRepairScreen({ page, simulator, advanceTime }: AppSession): Promise<void> {
+  await page.getByText('Online').waitFor();
+  simulator.faults.revokeTokens();
+  await advanceTime(5000);
+  await pressButton(page, 'Enter password');
+  await page.getByText('Pair again').waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'welcome', prepareScreen: ({ page }) => page.getByText('Find controllers').waitFor() },
   {
@@ -139,6 +147,18 @@ export const scenes: Scene[] = [
   createFailureScene('pair-storage-failure', 'Can’t save to this phone', ({ configureFakes }) =>
     configureFakes({ tokenStoreFailure: 'write' }),
   ),
+  { name: 'pair-again', pairedCount: 1, prepareScreen: openRepairScreen },
+  {
+    name: 'pair-different-controller',
+    pairedCount: 1,
+    async prepareScreen(app) {
+      await openRepairScreen(app);
+      app.simulator.faults.setInterceptor(() =>
+        Response.json({ token: 'token', serial: SEEDLING_SHELF.serial }),
+      );
+      await submitPassword(app.page, SEEDLING_SHELF.password, 'This is a different controller');
+    },
+  },
   {
     // The scene never confirms, so no request is sent.
     name: 'pair-unencrypted',
