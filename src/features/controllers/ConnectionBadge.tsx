@@ -5,7 +5,7 @@ import type { ConnectionStatus } from '../../domain/connection';
 import { useLiveState } from '../../state/liveHooks';
 import { Tag, type TagTone } from '../../ui/Tag';
 
-const BADGES: Record<ConnectionStatus, { label: string; tone: TagTone }> = {
+export const CONNECTION_BADGES: Record<ConnectionStatus, { label: string; tone: TagTone }> = {
   Connecting: { label: 'Connecting…', tone: 'textMuted' },
   Online: { label: 'Online', tone: 'accent' },
   Stale: { label: 'Stale', tone: 'warning' },
@@ -14,7 +14,7 @@ const BADGES: Record<ConnectionStatus, { label: string; tone: TagTone }> = {
 };
 
 export function ConnectionBadge(): ReactElement {
-  const badge = BADGES[useLiveState((state) => state.status)];
+  const badge = CONNECTION_BADGES[useLiveState((state) => state.status)];
   return (
     <View accessible role="status" aria-label={`Connection: ${badge.label}`}>
       <Tag {...badge} hasDot />

@@ -1,54 +1,92 @@
-import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import { isConnectionFailure } from '../../api/requestError';
-import { getCurrentAddress } from '../../domain/controller';
 import { MINUTE_MS } from '../../domain/time';
-import { useController, useFormatter, useSession } from '../../state/ControllerScope';
+import { useController, useFormatter } from '../../state/ControllerScope';
 import { describeFailure } from '../../state/describeFailure';
+import { useAddressSearch, type AddressSearchControl } from '../../state/discovery/useAddressSearch';
 import { useLiveState } from '../../state/liveHooks';
 import { useNow } from '../../state/useNow';
 import { Notice } from '../../ui/Notice';
+import { AddressOfferNotice } from './AddressOfferNotice';
+import { useOpenPairScreen } from './controllerActions';
+import { useLocationAction, useRetryStep, useSearchStep } from './recoverySteps';
 
-function RepairNotice(): ReactNode {
-  const navigation = useNavigation();
-  const controller = useController();
-  const params = {
-    address: getCurrentAddress(controller),
-    savedController: { id: controller.id, location: controller.location },
-  };
-  return (
-    <Notice
-      tone="danger"
-      icon={KeyRound}
-      title={`${controller.name} needs its password again`}
-      message="It no longer accepts this phone. It keeps running its profile and rules."
-      actions={[{ label: 'Enter password', onPress: () => navigation.navigate('Pair', params) }]}
-    />
-  );
+function joinSentences(...sentences: (string | null)[]): string {
+  return sentences.filter(Boolean).join(' ');
 }
 
-function UnreachableNotice({ isOffline }: { isOffline: boolean }): ReactNode {
-  const { name } = useController();
-  const session = useSession();
+/** Returns the cause of the last failed poll, unless it is the connection, and the time of the last success. */
+function useLastPollText(): string {
   const formatter = useFormatter();
   const nowMs = useNow(MINUTE_MS);
   const lastSeenAtMs = useLiveState((state) => state.lastSeenAtMs);
   const pollFailure = useLiveState((state) => state.pollFailure);
-  const sentences = [
-    pollFailure && !isConnectionFailure(pollFailure) && describeFailure(pollFailure),
-    lastSeenAtMs !== null && `Last seen ${formatter.formatTimestamp(lastSeenAtMs, nowMs)}.`,
-    isOffline ? 'If it has power, it keeps running its profile and rules.' : 'Still trying.',
-  ];
+  return joinSentences(
+    pollFailure && !isConnectionFailure(pollFailure) ? describeFailure(pollFailure) : null,
+    lastSeenAtMs === null ? null : `Last seen ${formatter.formatTimestamp(lastSeenAtMs, nowMs)}.`,
+  );
+}
+
+function RepairNotice({ search }: { search: AddressSearchControl }): ReactNode {
+  const { name, remoteAddress } = useController();
+  const openPairScreen = useOpenPairScreen();
+  const searchStep = useSearchStep(search);
+  const locationAction = useLocationAction();
   return (
     <Notice
-      tone={isOffline ? 'danger' : 'warning'}
+      tone="danger"
+      icon={KeyRound}
+      title={`${name} needs its password again`}
+      message={joinSentences(
+        'It no longer accepts this phone. It keeps running its profile and rules.',
+        searchStep.resultText,
+      )}
+      actions={[
+        { label: 'Enter password', onPress: openPairScreen },
+        ...searchStep.actions,
+        ...(remoteAddress ? [locationAction] : []),
+      ]}
+    />
+  );
+}
+
+function StaleNotice(): ReactNode {
+  const { name, remoteAddress } = useController();
+  const lastPollText = useLastPollText();
+  const retryStep = useRetryStep();
+  const locationAction = useLocationAction();
+  return (
+    <Notice
+      tone="warning"
       icon={WifiOff}
-      title={isOffline ? `Can’t reach ${name}` : `No new data from ${name}`}
-      message={sentences.filter(Boolean).join(' ')}
-      actions={[{ label: 'Try again', onPress: () => void session.refresh() }]}
+      title={`No new data from ${name}`}
+      message={joinSentences(lastPollText, 'Still trying.')}
+      actions={[...retryStep.actions, ...(remoteAddress ? [locationAction] : [])]}
+    />
+  );
+}
+
+function OfflineNotice({ search }: { search: AddressSearchControl }): ReactNode {
+  const { name } = useController();
+  const lastPollText = useLastPollText();
+  const retryStep = useRetryStep();
+  const searchStep = useSearchStep(search);
+  const locationAction = useLocationAction();
+  return (
+    <Notice
+      tone="danger"
+      icon={WifiOff}
+      title={`Can’t reach ${name}`}
+      message={joinSentences(
+        lastPollText,
+        'If it has power, it keeps running its profile and rules.',
+        searchStep.resultText,
+        retryStep.resultText,
+      )}
+      actions={[...retryStep.actions, ...searchStep.actions, locationAction]}
     />
   );
 }
@@ -56,12 +94,17 @@ function UnreachableNotice({ isOffline }: { isOffline: boolean }): ReactNode {
 /** Explains why the data is not live, and what to do next. Renders nothing while it is. */
 export function ConnectionNotice(): ReactNode {
   const status = useLiveState((state) => state.status);
+  const search = useAddressSearch();
+  if (search.outcome?.kind === 'otherAddress') {
+    return <AddressOfferNotice address={search.outcome.address} onDismiss={search.dismissScan} />;
+  }
   switch (status) {
     case 'AuthFailed':
-      return <RepairNotice />;
+      return <RepairNotice search={search} />;
     case 'Stale':
+      return <StaleNotice />;
     case 'Offline':
-      return <UnreachableNotice isOffline={status === 'Offline'} />;
+      return <OfflineNotice search={search} />;
     case 'Connecting':
     case 'Online':
       return null;

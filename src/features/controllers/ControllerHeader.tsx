@@ -1,32 +1,68 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useController } from '../../state/ControllerScope';
+import { useAddressSearch } from '../../state/discovery/useAddressSearch';
+import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { ConnectionBadge } from './ConnectionBadge';
+import { SwitcherSheet } from './SwitcherSheet';
+
+const MIN_INLINE_BADGE_WIDTH = 340;
+/** A longer name is set in smaller type. */
+const MAX_TITLE_LENGTH = 15;
 
 export function ControllerHeader(): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { name } = useController();
+  const isNarrow = useIsNarrowLayout(MIN_INLINE_BADGE_WIDTH);
+  const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  // The header outlives the tabs' notices, so a notice that remounts does not start another scan.
+  useAddressSearch();
   return (
-    <Row gap="xs" style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
-      <Text role="heading" variant="title" numberOfLines={1} style={styles.name}>
-        {name}
-      </Text>
-      <ConnectionBadge />
-      <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
-    </Row>
+    <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
+      <Row gap="xs">
+        <Touchable
+          aria-label={`${name}, switch controller`}
+          aria-expanded={isSwitcherOpen}
+          onPress={() => setIsSwitcherOpen(true)}
+          style={styles.switcherButton}
+        >
+          <Text
+            role="heading"
+            variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
+            {name}
+          </Text>
+          <Icon icon={ChevronDown} color="textMuted" />
+        </Touchable>
+        {!isNarrow && <ConnectionBadge />}
+        <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+      </Row>
+      {isNarrow && (
+        <Row style={styles.badgeRow}>
+          <ConnectionBadge />
+        </Row>
+      )}
+      {isSwitcherOpen && <SwitcherSheet onClose={() => setIsSwitcherOpen(false)} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingStart: spacing.lg, paddingEnd: spacing.sm },
-  name: { flex: 1 },
+  switcherButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  badgeRow: { paddingBottom: spacing.xs },
 });

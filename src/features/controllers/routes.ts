@@ -1,3 +1,9 @@
+import { ControllerDetailScreen } from './ControllerDetailScreen';
 import { ControllersScreen } from './ControllersScreen';
+import { TimeZoneScreen } from './TimeZoneScreen';
 
-export const controllersRoutes = { Controllers: ControllersScreen };
+export const controllersRoutes = {
+  Controllers: ControllersScreen,
+  ControllerDetail: ControllerDetailScreen,
+  TimeZone: TimeZoneScreen,
+};

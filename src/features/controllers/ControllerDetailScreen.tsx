@@ -1,0 +1,79 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { useActiveControllerId, useAppRuntime } from '../../state/AppRuntimeContext';
+import { useController } from '../../state/ControllerScope';
+import { findController } from '../../state/controllersStore';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Divider } from '../../ui/Divider';
+import { ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { Tag } from '../../ui/Tag';
+import { Row } from '../../ui/Row';
+import { ConnectionBadge } from './ConnectionBadge';
+import { ConnectionNotice } from './ConnectionNotice';
+import { ConnectionSection } from './ConnectionSection';
+import { PrimarySensorsSection } from './PrimarySensorsSection';
+import { RemoveControllerSheet } from './RemoveControllerSheet';
+import { RenameSheet } from './RenameSheet';
+import { formatCity } from './timeZones';
+
+/** Goes back in the same commit that empties the screen's scope. The last removal replaces the whole stack. */
+function useGoBackOnRemoval(controllerId: string): void {
+  const navigation = useNavigation();
+  const { controllersStore } = useAppRuntime();
+  useEffect(
+    () =>
+      controllersStore.subscribe((state) => {
+        if (!findController(state, controllerId) && state.controllers.length > 0) {
+          navigation.goBack();
+        }
+      }),
+    [controllerId, controllersStore, navigation],
+  );
+}
+
+export function ControllerDetailScreen(_props: StaticScreenProps<{ controllerId: string }>): ReactElement {
+  const navigation = useNavigation();
+  const { id, name, timeZone, firmwareVersion } = useController();
+  const isActive = useActiveControllerId() === id;
+  const [openSheet, setOpenSheet] = useState<'rename' | 'remove' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  useGoBackOnRemoval(id);
+  return (
+    <Screen header={<ScreenHeader title={name} onBack={navigation.goBack} />}>
+      <Row wrap gap="sm" justify="center">
+        <ConnectionBadge />
+        {isActive && <Tag label="Active" tone="accent" />}
+      </Row>
+      <ConnectionNotice />
+      <Card gap="sm">
+        <ListRow icon={Pencil} title="Name" subtitle={name} onPress={() => setOpenSheet('rename')} />
+        <Divider />
+        <ListRow
+          icon={Clock}
+          color="vpd"
+          title="Time zone"
+          subtitle={formatCity(timeZone)}
+          onPress={() => navigation.navigate('TimeZone', { controllerId: id })}
+        />
+      </Card>
+      <ConnectionSection />
+      <PrimarySensorsSection />
+      <SectionHeader title="Device" />
+      <Card gap="xs">
+        <ListRow title="Firmware" value={firmwareVersion || 'Unknown'} />
+        <Divider />
+        <ListRow title="Serial number" value={id} />
+      </Card>
+      <Button label="Remove controller" variant="danger" onPress={() => setOpenSheet('remove')} />
+      <RenameSheet isOpen={openSheet === 'rename'} onClose={closeSheet} />
+      {openSheet === 'remove' && <RemoveControllerSheet onClose={closeSheet} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { IANAZone } from 'luxon';
+import { useState, type ReactElement } from 'react';
+
+import { MINUTE_MS } from '../../domain/time';
+import { usePlatformServices } from '../../platform/PlatformServicesContext';
+import { useController, useZoneFormatter } from '../../state/ControllerScope';
+import { useNow } from '../../state/useNow';
+import { ListRow } from '../../ui/ListRow';
+import { SearchScreen } from '../../ui/SearchScreen';
+import { useSaveController } from './controllerActions';
+import { findTimeZones, formatCity, formatRegion } from './timeZones';
+
+interface TimeZoneRowProps {
+  timeZone: string;
+  nowMs: number;
+  isPhoneZone: boolean;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+function TimeZoneRow({ timeZone, nowMs, isPhoneZone, isSelected, onSelect }: TimeZoneRowProps): ReactElement {
+  const formatter = useZoneFormatter(timeZone);
+  // The phone's own database may be older than the list, and formatting in an unknown zone throws.
+  const isSupported = IANAZone.create(timeZone).isValid;
+  const details = [
+    formatRegion(timeZone),
+    isSupported ? formatter.formatTime(nowMs) : 'Not available on this phone',
+    isPhoneZone && 'This phone',
+  ];
+  return (
+    <ListRow
+      title={formatCity(timeZone)}
+      subtitle={details.filter(Boolean).join(' · ')}
+      isSelected={isSelected}
+      disabled={!isSupported}
+      onPress={onSelect}
+    />
+  );
+}
+
+export function TimeZoneScreen(_props: StaticScreenProps<{ controllerId: string }>): ReactElement {
+  const navigation = useNavigation();
+  const phoneZone = usePlatformServices().deviceSettings.getRegion().timeZone;
+  const savedZone = useController().timeZone;
+  const saveController = useSaveController();
+  const nowMs = useNow(MINUTE_MS);
+  const [firstZones] = useState([savedZone, phoneZone]);
+
+  async function selectTimeZone(timeZone: string): Promise<void> {
+    // After a double tap, the first save has already left this screen.
+    if ((await saveController({ timeZone })) && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <SearchScreen
+      title="Controller’s time zone"
+      placeholder="City or continent"
+      emptyResult={{ title: 'No time zone found', message: 'Try the nearest large city, in English.' }}
+      findKeys={(query) => findTimeZones(query, firstZones)}
+      renderRow={(timeZone) => (
+        <TimeZoneRow
+          timeZone={timeZone}
+          nowMs={nowMs}
+          isPhoneZone={timeZone === phoneZone}
+          isSelected={timeZone === savedZone}
+          onSelect={() => void selectTimeZone(timeZone)}
+        />
+      )}
+      onBack={navigation.goBack}
+    />
+  );
+}

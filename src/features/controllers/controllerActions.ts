@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { getCurrentAddress, type SavedController } from '../../domain/controller';
+import { useAppRuntime } from '../../state/AppRuntimeContext';
+import { useController } from '../../state/ControllerScope';
+import { setActiveController, updateController } from '../../state/controllersStore';
+import { useReportedSave } from '../../state/useReportedSave';
+
+/** Returns a function that changes the scope's controller, and resolves with whether the change was saved. */
+export function useSaveController(): (changes: Partial<Omit<SavedController, 'id'>>) => Promise<boolean> {
+  const { controllersStore } = useAppRuntime();
+  const { id } = useController();
+  const reportSave = useReportedSave();
+  return (changes) => reportSave(updateController(controllersStore, id, () => changes));
+}
+
+/** Returns a function that makes the scope's controller active, and resolves with whether that was saved. */
+export function useActivateController(): () => Promise<boolean> {
+  const { controllersStore } = useAppRuntime();
+  const { id } = useController();
+  const reportSave = useReportedSave();
+  return () => reportSave(setActiveController(controllersStore, id));
+}
+
+/** Returns a function that opens the Pair screen for the address in use. */
+export function useOpenPairScreen(): () => void {
+  const navigation = useNavigation();
+  const controller = useController();
+  const { id, location } = controller;
+  return () =>
+    navigation.navigate('Pair', {
+      address: getCurrentAddress(controller),
+      savedController: { id, location },
+    });
+}

@@ -1,0 +1,34 @@
+// The zones of zone.tab in the IANA time zone database 2025b. Hermes lacks Intl.supportedValuesOf.
+import citiesByRegion from './timeZoneNames.json';
+
+/** Returns "Buenos Aires" for America/Argentina/Buenos_Aires. */
+export function formatCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** Returns "America, Argentina" for America/Argentina/Buenos_Aires, and an empty string for UTC. */
+export function formatRegion(timeZone: string): string {
+  return timeZone.split('/').slice(0, -1).join(', ').replaceAll('_', ' ');
+}
+
+/** Drops letter case, accents and separators, so that "São Paulo" matches America/Sao_Paulo. */
+function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\s_/.,'’-]/g, '')
+    .toLowerCase();
+}
+
+const TIME_ZONES = Object.entries(citiesByRegion)
+  .flatMap(([region, cities]) => cities.map((city) => `${region}/${city}`))
+  .concat('UTC');
+
+/** Returns the zones that match `query`: `firstZones`, then the others by city. */
+export function findTimeZones(query: string, firstZones: string[]): string[] {
+  const searchText = normalizeSearchText(query);
+  const matchesQuery = (zone: string): boolean => normalizeSearchText(zone).includes(searchText);
+  const otherZones = TIME_ZONES.filter(matchesQuery).sort((first, second) =>
+    formatCity(first) < formatCity(second) ? -1 : 1,
+  );
+  return [...new Set([...firstZones.filter(matchesQuery), ...otherZones])];
+}
