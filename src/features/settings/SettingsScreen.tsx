@@ -6,6 +6,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { AboutSettings } from './AboutSettings';
 import { EnergySettings } from './EnergySettings';
 import { GardenSettings } from './GardenSettings';
+import { LockSettings } from './LockSettings';
 
 export function SettingsScreen(_props: StaticScreenProps<undefined>): ReactElement {
   const navigation = useNavigation();
@@ -13,6 +14,7 @@ export function SettingsScreen(_props: StaticScreenProps<undefined>): ReactEleme
     <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
       <GardenSettings />
       <EnergySettings />
+      <LockSettings />
       <AboutSettings />
     </Screen>
   );
