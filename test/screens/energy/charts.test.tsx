@@ -28,7 +28,7 @@ describe('the channel chart', () => {
     expect(labels).toEqual(expect.arrayContaining(MAIN_TENT.channels.map(({ label }) => label)));
   });
 
-  it.each(['Samsung quantum board over the window, 1', '{b} {value|x}'])(
+  it.each(['Full spectrum LED board at east window, 1', '{b} {value|x}'])(
     'shows the label "%s" unchanged',
     async (label) => {
       await renderWithFirstLabel(label);

@@ -77,7 +77,7 @@ export const scenes: Scene[] = [
         ...MAIN_TENT,
         channels: MAIN_TENT.channels.map((channel, index) =>
           index % 3 === 0
-            ? { ...channel, label: `Samsung quantum board over the window, ${index + 1}` }
+            ? { ...channel, label: `Full spectrum LED board at east window, ${index + 1}` }
             : channel,
         ),
       },
