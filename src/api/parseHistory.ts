@@ -14,17 +14,21 @@ interface HistoryPoint {
   value: number;
 }
 
+// Bound once, which saves two global lookups per point.
+const isFiniteNumber = Number.isFinite;
+const parseDate = Date.parse;
+
 const TIMESTAMP_WITHOUT_ZONE_PATTERN = /[T ][\d:.]+$/;
 
 function isHistoryPoint(point: unknown): point is HistoryPoint {
   const candidate = point as Partial<HistoryPoint> | null | undefined;
-  return typeof candidate?.t === 'string' && Number.isFinite(candidate.value);
+  return typeof candidate?.t === 'string' && isFiniteNumber(candidate.value);
 }
 
 /** Returns NaN for invalid text. A timestamp without a zone is UTC. */
 function parseTimestamp(text: string): number {
   const hasZone = text.endsWith('Z') || !TIMESTAMP_WITHOUT_ZONE_PATTERN.test(text);
-  return Date.parse(hasZone ? text : `${text}Z`);
+  return parseDate(hasZone ? text : `${text}Z`);
 }
 
 /** Of samples with the same time, the last one wins. */

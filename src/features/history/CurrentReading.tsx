@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatAge, type Formatter } from '../../domain/formatter';
+import { formatAge, roundToDisplayPrecision, type Formatter } from '../../domain/formatter';
 import { isDayPeriod } from '../../domain/lightSchedule';
 import { isOutdated, type Reading } from '../../domain/reading';
 import { isFaultyValue } from '../../domain/sensor';
@@ -42,7 +42,7 @@ function getStatusTag(
   if (isFaultyValue(type, value)) {
     return { label: 'Sensor fault', tone: 'danger' };
   }
-  return target && POSITION_TAGS[getRangePosition(value, target)];
+  return target && POSITION_TAGS[getRangePosition(roundToDisplayPrecision(type, value), target)];
 }
 
 function describeTarget(reading: Reading, range: TargetRange, isDay: boolean, formatter: Formatter): string {

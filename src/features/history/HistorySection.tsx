@@ -12,6 +12,9 @@ import { DownloadProgress, EmptyHistory, LoadingHistory, UnavailableHistory } fr
 import { useHistoryProblem, type HistoryProblem } from './useHistoryProblem';
 import type { SensorChart } from './useSensorChart';
 
+/** An open chart refreshes once a minute, so an older one dates from before the app was in the background. */
+const MAX_CURRENT_AGE_MS = 3 * MINUTE_MS;
+
 interface ProblemNoticeProps {
   problem: HistoryProblem;
   missingDataText: string;
@@ -44,7 +47,8 @@ export function HistorySection({ reading, period, chart, focusRange }: HistorySe
   const progress = query.isFetching ? query.progress : 0;
 
   if (summary?.statistics) {
-    const isCurrent = history !== undefined && !problem?.isDisconnected;
+    const isOld = 'durationMs' in period.span && context.nowMs - summary.range.endMs > MAX_CURRENT_AGE_MS;
+    const isCurrent = history !== undefined && !isOld && !problem?.isDisconnected;
     const missingDataText = describeMissingData(summary, isCurrent, context);
     const isUpdating = !problem && missingDataText !== '';
     return (
