@@ -7,7 +7,7 @@ import { FIELD_PADDING, FieldFrame, type FieldProps } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
-import { FONT_FAMILIES, typography, useTheme } from './theme';
+import { FONT_FAMILIES, MIN_TOUCH_SIZE, typography, useTheme } from './theme';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   unit?: string;
@@ -88,8 +88,13 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: typography.body.lineHeight,
-    padding: 0,
+    // The touch target extends over the label and the frame's padding.
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: -typography.caption.lineHeight,
+    marginBottom: -FIELD_PADDING.paddingVertical,
+    paddingTop: typography.caption.lineHeight,
+    paddingBottom: FIELD_PADDING.paddingVertical,
+    paddingHorizontal: 0,
     fontSize: typography.body.fontSize,
     includeFontPadding: false,
     // The frame's border shows the focus.

@@ -2,7 +2,6 @@ import { LOOPBACK_HOST } from '../../dev/devControllers';
 import { FakeDeviceSettings } from '../../dev/fakes/FakeDeviceSettings';
 import { FakeKeyValueStore } from '../../dev/fakes/FakeKeyValueStore';
 import { FakeTokenStore } from '../../dev/fakes/FakeTokenStore';
-import type { PlatformServices } from '../../src/platform/services';
 import { openControllersStore } from '../../src/state/controllersStore';
 import { openSettingsStore } from '../../src/state/settingsStore';
 import { createSavedController } from '../support/savedController';
@@ -32,8 +31,7 @@ export async function createStorage(
   }
 
   if (settings) {
-    const services: Partial<PlatformServices> = { ...storage, deviceSettings: new FakeDeviceSettings() };
-    const settingsStore = await openSettingsStore(services as PlatformServices);
+    const settingsStore = await openSettingsStore({ ...storage, deviceSettings: new FakeDeviceSettings() });
     await settingsStore.saveState((defaultSettings) => ({ ...defaultSettings, ...settings }));
   }
 

@@ -57,7 +57,7 @@ export const ChannelCard = memo(function ChannelCard({ channel }: { channel: Cha
               </Text>
               <Tag label={mode} tone={isLive ? MODE_TONES[mode] : 'textMuted'} />
             </Row>
-            <ChannelStatus channel={channel} isPending={isPending} />
+            <ChannelStatus channel={channel} />
           </Stack>
           <Switch
             label={label}

@@ -8,6 +8,7 @@ import { findDrivingRule } from '../../domain/rules/drivingRule';
 import { SECOND_MS } from '../../domain/time';
 import { getNextWindowChangeMs } from '../../domain/timeWindow';
 import { useController, useFormatter } from '../../state/ControllerScope';
+import { useLiveState } from '../../state/liveHooks';
 import { useActiveProfile } from '../../state/queries/profiles';
 import { useRules } from '../../state/queries/rules';
 import { useNow } from '../../state/useNow';
@@ -51,15 +52,13 @@ function ScheduledLightStatus({ channel }: { channel: Channel }): ReactElement {
 }
 
 /** Says what drives the channel, and until when. */
-export function ChannelStatus({
-  channel,
-  isPending,
-}: {
-  channel: Channel;
-  isPending: boolean;
-}): ReactElement {
-  if (isPending) {
+export function ChannelStatus({ channel }: { channel: Channel }): ReactElement {
+  const phase = useLiveState(({ commandStates }) => commandStates.get(channel.id)?.phase);
+  if (phase === 'pending') {
     return <StatusText text="Sending…" />;
+  }
+  if (phase === 'unknown' || phase === 'released') {
+    return <StatusText text="Checking…" />;
   }
   switch (channel.mode) {
     case 'Manual':
