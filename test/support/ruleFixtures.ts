@@ -1,3 +1,4 @@
+import type { WireRule } from '../../dev/simulator/wireFormat';
 import { Formatter } from '../../src/domain/formatter';
 import type { Rule } from '../../src/domain/rule';
 import type { Equipment } from '../../src/domain/rules/equipment';
@@ -36,6 +37,11 @@ export function createRule(overrides: Partial<Rule> = {}): Rule {
     lastTriggeredAtMs: null,
     ...overrides,
   };
+}
+
+export function createWireRule(overrides: Partial<WireRule> = {}): WireRule {
+  const { lastTriggeredAtMs, ...rule } = createRule();
+  return { ...rule, lastTriggeredAt: null, ...overrides };
 }
 
 export function createFormatter(temperatureUnit: TemperatureUnit = 'C', locale = 'en-GB') {

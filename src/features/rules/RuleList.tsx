@@ -2,24 +2,37 @@ import { useIsFocused } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { MINUTE_MS } from '../../domain/time';
 import { useSession } from '../../state/ControllerScope';
-import { useLiveState } from '../../state/liveHooks';
+import { useCanRequest, useLiveState } from '../../state/liveHooks';
 import { usePolledRules } from '../../state/queries/rules';
 import { RecordListStatus } from '../../state/records/RecordListStatus';
 import { useNow } from '../../state/useNow';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListScreen } from '../../ui/ListScreen';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
 import { spacing } from '../../ui/theme';
 import { NewRuleSheet } from './NewRuleSheet';
 import { RuleCard } from './RuleCard';
 import { useEquipment } from './useEquipment';
 
+/** Takes no space while `children` render nothing: the margin cancels the gap below the empty header. */
+function ListHeader({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Stack gap="md" style={{ marginTop: -spacing.md }}>
+      <View />
+      {children}
+    </Stack>
+  );
+}
+
 export function RuleList({ notice }: { notice: ReactNode }): ReactElement {
   const session = useSession();
+  const canRequest = useCanRequest();
   const equipment = useEquipment();
   const nowMs = useNow(MINUTE_MS);
   const isFocused = useIsFocused();
@@ -30,34 +43,39 @@ export function RuleList({ notice }: { notice: ReactNode }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const newRuleAction = { label: 'New rule', onPress: () => setIsSheetOpen(true) };
 
+  const layout = { isInsideTabs: true, onRefresh: () => (canRequest ? query.refetch() : session.refresh()) };
+  const status = (
+    <>
+      {notice}
+      <RecordListStatus pluralNoun="rules" query={query} />
+    </>
+  );
+
   return (
     <>
-      <ListScreen
-        isInsideTabs
-        data={rules}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <RuleCard rule={item} equipment={equipment} nowMs={nowMs} />}
-        windowSize={7}
-        onRefresh={() => Promise.all([session.refresh(), query.refetch()])}
-        ListHeaderComponent={
-          <>
-            {notice}
-            <RecordListStatus pluralNoun="rules" query={query} />
-          </>
-        }
-        ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={
-          rules && (
+      {rules?.length ? (
+        <ListScreen
+          {...layout}
+          data={rules}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <RuleCard rule={item} equipment={equipment} nowMs={nowMs} />}
+          windowSize={7}
+          ListHeaderComponent={<ListHeader>{status}</ListHeader>}
+          footer={<Button icon={Plus} {...newRuleAction} />}
+        />
+      ) : (
+        <Screen {...layout}>
+          {status}
+          {rules && (
             <EmptyState
               icon={Workflow}
               title="No rules yet"
               message="A rule switches a fan, light or relay when a reading crosses a limit."
               action={newRuleAction}
             />
-          )
-        }
-        footer={rules?.length ? <Button icon={Plus} {...newRuleAction} /> : null}
-      />
+          )}
+        </Screen>
+      )}
       {isSheetOpen && (
         <NewRuleSheet
           existingNames={rules?.map(({ name }) => name) ?? []}
@@ -67,5 +85,3 @@ export function RuleList({ notice }: { notice: ReactNode }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: spacing.md } });

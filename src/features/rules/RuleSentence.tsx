@@ -7,12 +7,17 @@ import { describeRule } from '../../domain/rules/ruleSentence';
 import { useFormatter } from '../../state/ControllerScope';
 import { CHANNEL_APPEARANCE, SENSOR_APPEARANCE } from '../../ui/appearance';
 import { Text } from '../../ui/Text';
-import { useTheme, type ColorName } from '../../ui/theme';
+import { spacing, useTheme, type ColorName } from '../../ui/theme';
 
 interface RuleSentenceProps {
   rule: PartialRule;
   equipment: Equipment;
   isLarge?: boolean;
+}
+
+/** Prevents a line break on either side of a number, as in "Fan 1" or "10 min". */
+function keepNumbersAttached(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0').replace(/ (\d)/g, '\u00A0$1');
 }
 
 export function RuleSentence({ rule, equipment, isLarge = false }: RuleSentenceProps): ReactElement {
@@ -35,8 +40,7 @@ export function RuleSentence({ rule, equipment, isLarge = false }: RuleSentenceP
           part
         ) : (
           <Text key={index} weight="bold" color={colors[part.kind]}>
-            {/* No-break spaces keep a number on the same line as its unit. */}
-            {part.kind === 'value' ? part.text.replaceAll(' ', '\u00A0') : part.text}
+            {keepNumbersAttached(part.text)}
           </Text>
         ),
       )}
@@ -46,5 +50,5 @@ export function RuleSentence({ rule, equipment, isLarge = false }: RuleSentenceP
 
 const styles = StyleSheet.create({
   regular: { lineHeight: 22 },
-  large: { fontSize: 20, lineHeight: 28, marginHorizontal: 4 },
+  large: { fontSize: 20, lineHeight: 28, marginHorizontal: spacing.xs },
 });

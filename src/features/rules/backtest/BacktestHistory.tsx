@@ -37,12 +37,7 @@ export const BacktestHistory = memo(function BacktestHistory({
 
   if (history?.values.length) {
     if (!hasAllNumbers(rule)) {
-      return (
-        <BacktestMessage
-          title="Try it on past readings"
-          message="Complete the numbers above to see when this rule would have run."
-        />
-      );
+      return <BacktestMessage title="Try it on past readings" message="Complete the numbers above first." />;
     }
     return (
       <>
@@ -61,11 +56,7 @@ export const BacktestHistory = memo(function BacktestHistory({
   }
   if (!isConnected) {
     return (
-      <BacktestMessage
-        icon={WifiOff}
-        title="No connection"
-        message="Past readings will load once the controller is connected."
-      />
+      <BacktestMessage icon={WifiOff} title="No connection" message="Past readings load once it’s back." />
     );
   }
   if (!data || isFetching) {
@@ -87,10 +78,5 @@ export const BacktestHistory = memo(function BacktestHistory({
       />
     );
   }
-  return (
-    <BacktestMessage
-      title="No past readings"
-      message={`The controller recorded nothing from ${sensor.label} in this period.`}
-    />
-  );
+  return <BacktestMessage title="No past readings" message={`${sensor.label} has none in this period.`} />;
 });

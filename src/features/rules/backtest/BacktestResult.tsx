@@ -10,9 +10,11 @@ import { toHistoryThreshold } from '../../../domain/rules/threshold';
 import { MINUTE_MS, type TimeRange } from '../../../domain/time';
 import { useController, useFormatter } from '../../../state/ControllerScope';
 import { TimeSeriesChart } from '../../../ui/chart/TimeSeriesChart';
+import { Divider } from '../../../ui/Divider';
 import { Row } from '../../../ui/Row';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
 
 /** Runs that are closer than the range divided by this count are drawn as one band. */
 const MAX_BAND_COUNT = 150;
@@ -36,6 +38,34 @@ function formatTotalDuration(ranges: TimeRange[]): string {
   return durationMs < MINUTE_MS ? 'under 1 min' : formatDuration(durationMs / MINUTE_MS);
 }
 
+interface LatestRunsProps {
+  runs: TimeRange[];
+  formatTimestamp: (timeMs: number) => string;
+}
+
+function LatestRuns({ runs, formatTimestamp }: LatestRunsProps): ReactElement {
+  return (
+    <Stack gap="sm" style={{ marginTop: spacing.sm }}>
+      <Divider />
+      <Text variant="caption" weight="bold">
+        {runs.length > LISTED_RUN_COUNT ? 'Latest runs' : 'Runs'}
+      </Text>
+      {runs
+        .slice(-LISTED_RUN_COUNT)
+        .reverse()
+        .map((run) => (
+          <Row key={run.startMs} accessible justify="space-between" gap="md">
+            <Text variant="caption">{formatTimestamp(run.startMs)}</Text>
+            <Text variant="caption" color="textMuted">
+              {formatTotalDuration([run])}
+            </Text>
+          </Row>
+        ))}
+      <Divider />
+    </Stack>
+  );
+}
+
 export const BacktestResult = memo(function BacktestResult({
   rule,
   sensor,
@@ -57,7 +87,6 @@ export const BacktestResult = memo(function BacktestResult({
 
   const title = describeRunCount(runs.length);
   const formatTimestamp = (timeMs: number): string => formatter.formatTimestamp(timeMs, range.endMs);
-  const latestStarts = runs.slice(-LISTED_RUN_COUNT).map(({ startMs }) => formatTimestamp(startMs));
   return (
     <Stack gap="xs">
       <Row wrap justify="space-between" gap="xs">
@@ -82,16 +111,12 @@ export const BacktestResult = memo(function BacktestResult({
           {formatTimestamp(range.endMs)}
         </Text>
       </Row>
-      {runs.length > 0 && (
-        <Text variant="caption">
-          {`${runs.length > LISTED_RUN_COUNT ? 'Latest starts' : 'Starting'}: ${latestStarts.join(' · ')}`}
-        </Text>
-      )}
       {gaps.length > 0 && (
         <Text variant="caption" color="warning">
           {`No readings for ${formatTotalDuration(gaps)}, so it may have run more often.`}
         </Text>
       )}
+      {runs.length > 0 && <LatestRuns runs={runs} formatTimestamp={formatTimestamp} />}
     </Stack>
   );
 });

@@ -54,7 +54,7 @@ export function RuleEditorScreen({ route }: RuleEditorScreenProps): ReactElement
   return (
     <RecordEditor
       type={RULE_TYPE}
-      title={savedRule?.name ?? 'New rule'}
+      title={rule.name || 'New rule'}
       initialItem={savedRule}
       form={form}
       toDraft={toDraft}
