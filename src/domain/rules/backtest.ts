@@ -21,31 +21,34 @@ export function runBacktest(rule: BacktestRule, history: History, timeZone: stri
   const state = createRuleState();
   const runs: TimeRange[] = [];
   let latestRun: TimeRange | undefined;
-  let periodIndex = 0;
+  let activePeriod = activePeriods.shift();
 
   function replayValue(timeMs: number, value: number | null): void {
-    while (timeMs >= (activePeriods[periodIndex]?.endMs ?? Infinity)) {
-      periodIndex += 1;
+    while (activePeriod && timeMs >= activePeriod.endMs) {
+      activePeriod = activePeriods.shift();
     }
-    const isWithinActiveHours = timeMs >= (activePeriods[periodIndex]?.startMs ?? Infinity);
+    const isWithinActiveHours = activePeriod !== undefined && timeMs >= activePeriod.startMs;
     if (evaluateRule(rule, state, timeMs, value, isWithinActiveHours)) {
       latestRun = { startMs: timeMs, endMs: timeMs };
       runs.push(latestRun);
     }
     if (latestRun) {
-      latestRun.endMs = Math.min(state.runEndMs, range.endMs);
+      latestRun.endMs = state.runEndMs;
     }
   }
 
   for (let index = 0; index < timesMs.length; index += 1) {
     const startMs = timesMs[index] ?? 0;
-    const endMs = Math.min(startMs + (durationsMs[index] ?? 0), range.endMs);
-    for (let timeMs = startMs; timeMs < endMs; timeMs += REPLAY_STEP_MS) {
+    const endMs = startMs + (durationsMs[index] ?? 0);
+    for (let timeMs = startMs; timeMs < endMs && timeMs < range.endMs; timeMs += REPLAY_STEP_MS) {
       replayValue(timeMs, values[index] ?? null);
     }
     if (endMs !== timesMs[index + 1]) {
       replayValue(endMs, null);
     }
+  }
+  if (latestRun) {
+    latestRun.endMs = Math.min(latestRun.endMs, range.endMs);
   }
   return runs;
 }
