@@ -1,0 +1,101 @@
+import { getDayNightPeriods, type ScoringBasis } from '../history/periods';
+import { findIndexRange } from '../history/seriesOperations';
+import { mergeRanges } from '../history/timeRanges';
+import type { SensorType } from '../sensor';
+import type { TimeRange } from '../time';
+import { findCondensation } from './condensation';
+import { mergeConsequences } from './consequences';
+import type { RecordedReading, ReportEvent } from './event';
+import { groupEvents, type EventGroup } from './eventGroups';
+import { findExcursions, isScoredReading, RAMP_DURATION_MS } from './excursions';
+import { findPowerCuts, findSensorGaps, type SensorGaps } from './gaps';
+import { findLightEvents, getDarkLimit, MARGIN_BEFORE_SWITCH_MS } from './lightEvents';
+import { clipRanges } from './rangeOverlap';
+import { getTotalPercent, scoreReading, type Score } from './scores';
+
+export interface Report {
+  range: TimeRange;
+  hasSamples: boolean;
+  groups: EventGroup[];
+  /** Empty without a profile. */
+  scores: Score[];
+  /** Null when there is no profile to compare with. */
+  profileName: string | null;
+  /** When the schedule or targets changed. Null when that was before `range`. */
+  scoredFromMs: number | null;
+  sensorGaps: SensorGaps[];
+  /** The parts of `range` that could not be downloaded for at least one sensor. */
+  missingRanges: TimeRange[];
+}
+
+export type Verdict = 'events' | 'noReadings' | 'incomplete' | 'notScored' | 'allClear';
+
+function compareWithProfile(
+  recordings: RecordedReading[],
+  range: TimeRange,
+  basis: ScoringBasis,
+): { events: ReportEvent[]; scores: Score[] } {
+  const { profile } = basis;
+  // Includes the light switches just outside `range`, whose ramps and margins reach into it.
+  const periods = getDayNightPeriods(
+    { startMs: range.startMs - RAMP_DURATION_MS, endMs: range.endMs + MARGIN_BEFORE_SWITCH_MS },
+    basis,
+  );
+  const scoredRecordings = recordings.filter(({ reading }) => isScoredReading(reading, profile));
+  return {
+    events: [
+      ...scoredRecordings.flatMap((recording) => findExcursions(recording, { periods, profile, range })),
+      ...recordings.flatMap((recording) => findLightEvents(recording, { periods, range })),
+    ],
+    scores: scoredRecordings.map((recording) => scoreReading(recording, clipRanges(periods, range), profile)),
+  };
+}
+
+/** The histories should start before `range`, so that a power cut at its start is recognized as one. */
+export function createReport(
+  recordings: RecordedReading[],
+  range: TimeRange,
+  basis: ScoringBasis | null,
+): Report {
+  const sensorRecordings = recordings.filter(({ reading }) => !reading.calculatedFrom);
+  const findPrimary = (type: SensorType): RecordedReading | undefined =>
+    sensorRecordings.find(({ reading }) => reading.type === type && reading.hasTarget);
+  const temperature = findPrimary('Temperature');
+  const humidity = findPrimary('Humidity');
+  const condensation = temperature && humidity ? findCondensation(temperature, humidity, range) : [];
+  const powerCuts = findPowerCuts(sensorRecordings, range);
+  const { events, scores } = basis ? compareWithProfile(recordings, range, basis) : { events: [], scores: [] };
+  const checkedRecordings = sensorRecordings.filter(({ reading }) =>
+    basis
+      ? isScoredReading(reading, basis.profile) || getDarkLimit(reading) !== null
+      : reading === temperature?.reading || reading === humidity?.reading,
+  );
+  const changedAtMs = basis?.targetsChangedAtMs ?? -Infinity;
+  return {
+    range,
+    hasSamples: sensorRecordings.some(({ history }) => {
+      const [startIndex, endIndex] = findIndexRange(history, range);
+      return startIndex < endIndex;
+    }),
+    groups: groupEvents(mergeConsequences([...powerCuts, ...condensation, ...events])),
+    scores,
+    profileName: basis?.profile.name ?? null,
+    scoredFromMs: changedAtMs > range.startMs ? changedAtMs : null,
+    sensorGaps: findSensorGaps(checkedRecordings, powerCuts, range),
+    missingRanges: clipRanges(mergeRanges(recordings.flatMap(({ history }) => history.missingRanges)), range),
+  };
+}
+
+/** All clear requires complete data that was compared with a profile. */
+export function getVerdict({ groups, hasSamples, sensorGaps, missingRanges, scores }: Report): Verdict {
+  if (groups.length > 0) {
+    return 'events';
+  }
+  if (!hasSamples) {
+    return 'noReadings';
+  }
+  if (sensorGaps.length > 0 || missingRanges.length > 0) {
+    return 'incomplete';
+  }
+  return getTotalPercent(scores) === null ? 'notScored' : 'allClear';
+}
