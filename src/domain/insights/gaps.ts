@@ -24,7 +24,9 @@ export function findPowerCuts(recordings: RecordedReading[], range: TimeRange): 
     .reduce((common, gaps) => common.flatMap((gap) => clipRanges(gaps, gap)))
     .filter(({ startMs }) => startMs > first.history.range.startMs);
   const missingRanges = mergeRanges(recordings.flatMap(({ history }) => history.missingRanges));
-  const shortestIntervalMs = Math.min(...recordingsWithSamples.map(({ history }) => history.medianIntervalMs));
+  const shortestIntervalMs = Math.min(
+    ...recordingsWithSamples.map(({ history }) => history.medianIntervalMs),
+  );
   // Subtracting a missing range leaves a sliver of the gap around it, up to the next sample.
   return subtractRanges(commonGaps, missingRanges)
     .filter((gap) => getDurationMs(gap) > shortestIntervalMs && gap.endMs > range.startMs)

@@ -27,7 +27,8 @@ function integrateLight(history: History, range: TimeRange): LightIntegral {
   return {
     ...range,
     value: statistics && (statistics.average * statistics.coveredMs) / SECOND_MS / MICROMOLES_PER_MOLE,
-    isPartial: range.endMs > history.range.endMs || measureOverlapMs(range, history.gaps) > MAX_IGNORED_GAP_MS,
+    isPartial:
+      range.endMs > history.range.endMs || measureOverlapMs(range, history.gaps) > MAX_IGNORED_GAP_MS,
   };
 }
 

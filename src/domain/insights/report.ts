@@ -64,7 +64,9 @@ export function createReport(
   const humidity = findPrimary('Humidity');
   const condensation = temperature && humidity ? findCondensation(temperature, humidity, range) : [];
   const powerCuts = findPowerCuts(sensorRecordings, range);
-  const { events, scores } = basis ? compareWithProfile(recordings, range, basis) : { events: [], scores: [] };
+  const { events, scores } = basis
+    ? compareWithProfile(recordings, range, basis)
+    : { events: [], scores: [] };
   const checkedRecordings = sensorRecordings.filter(({ reading }) =>
     basis
       ? isScoredReading(reading, basis.profile) || getDarkLimit(reading) !== null

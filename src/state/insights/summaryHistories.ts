@@ -74,8 +74,9 @@ export function useSummaryUpdate(
   const summaryId = useSummaryId(readings, span);
   useEffect(() => {
     if (loaded) {
-      queryClient.setQueriesData<LoadedHistories>({ queryKey: [controllerId, QUERY_NAME, summaryId] }, (old) =>
-        old && old.range.endMs > loaded.range.endMs ? undefined : loaded,
+      queryClient.setQueriesData<LoadedHistories>(
+        { queryKey: [controllerId, QUERY_NAME, summaryId] },
+        (old) => (old && old.range.endMs > loaded.range.endMs ? undefined : loaded),
       );
     }
   }, [controllerId, loaded, queryClient, summaryId]);

@@ -14,7 +14,10 @@ export function useReportReadings(): Reading[] {
   );
   return useMemo(
     () =>
-      getReadings(JSON.parse(sensorsJson) as Sensor[], { primaryTemperatureSensorId, primaryHumiditySensorId }),
+      getReadings(JSON.parse(sensorsJson) as Sensor[], {
+        primaryTemperatureSensorId,
+        primaryHumiditySensorId,
+      }),
     [primaryHumiditySensorId, primaryTemperatureSensorId, sensorsJson],
   );
 }

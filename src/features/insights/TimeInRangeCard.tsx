@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MISSING_VALUE } from '../../domain/formatter';
+import { getInRangePercent } from '../../domain/history/statistics';
+import { getTotalPercent, type Score } from '../../domain/insights/scores';
+import { SENSOR_APPEARANCE } from '../../ui/appearance';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { radius, useTheme } from '../../ui/theme';
+
+function formatPercent(percent: number | null): string {
+  return percent === null ? MISSING_VALUE : `${percent} %`;
+}
+
+function ScoreRow({ score, isCurrent }: { score: Score; isCurrent: boolean }): ReactElement {
+  const { colors } = useTheme();
+  const { reading, day, night } = score;
+  const { icon, color } = SENSOR_APPEARANCE[reading.type];
+  const hue = isCurrent ? color : 'textMuted';
+  const percent = getTotalPercent([score]);
+  const periods = Object.entries({ Day: getInRangePercent(day), Night: getInRangePercent(night) })
+    .filter(([, periodPercent]) => periodPercent !== null)
+    .map(([name, periodPercent]) => `${name} ${formatPercent(periodPercent)}`);
+  const details = periods.join(' · ') || 'Nothing to compare';
+  return (
+    <Stack
+      accessible
+      aria-label={`${reading.label}: ${formatPercent(percent)} in range. ${details}`}
+      gap="xs"
+    >
+      <Row gap="sm">
+        <Icon icon={icon} color={hue} size={18} />
+        <Text weight="semibold" style={styles.label}>
+          {reading.label}
+        </Text>
+        <Text weight="bold" color={isCurrent ? 'text' : 'textMuted'} style={styles.percent}>
+          {formatPercent(percent)}
+        </Text>
+      </Row>
+      <View style={[styles.track, { backgroundColor: colors.surfaceRaised }]}>
+        <View style={[styles.fill, { width: `${percent ?? 0}%`, backgroundColor: colors[hue] }]} />
+      </View>
+      <Text variant="caption" color="textMuted">
+        {details}
+      </Text>
+    </Stack>
+  );
+}
+
+/** Renders nothing when no time was scored. */
+export function TimeInRangeCard({ scores, isCurrent }: { scores: Score[]; isCurrent: boolean }): ReactNode {
+  return (
+    getTotalPercent(scores) !== null && (
+      <Card title="Time in range">
+        {scores.map((score) => (
+          <ScoreRow key={score.reading.id} score={score} isCurrent={isCurrent} />
+        ))}
+      </Card>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  percent: { flexShrink: 0 },
+  track: { height: 6, marginTop: 2, borderRadius: radius.pill },
+  fill: { flex: 1, borderRadius: radius.pill },
+});

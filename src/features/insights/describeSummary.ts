@@ -1,0 +1,37 @@
+import { getVerdict, type Report } from '../../domain/insights/report';
+import { getTotalPercent } from '../../domain/insights/scores';
+import { describePeriod, describeScoredPeriod, type ReportContext } from './describeReport';
+import { EVENT_APPEARANCE } from './eventAppearance';
+
+export interface SummaryText {
+  /** Shown in bold, before `detail`. */
+  headline: string;
+  detail: string;
+}
+
+export function describeSummary(report: Report, context: ReportContext): SummaryText {
+  const period = describePeriod(report, context);
+  const [worstGroup, ...otherGroups] = report.groups;
+  if (worstGroup) {
+    return {
+      headline: EVENT_APPEARANCE[worstGroup.events[0].kind].title,
+      detail: otherGroups.length > 0 ? `and ${otherGroups.length} more ${period}` : period,
+    };
+  }
+  if (report.missingRanges.length > 0) {
+    return { headline: 'Couldn’t check', detail: `everything ${period}` };
+  }
+  switch (getVerdict(report)) {
+    case 'allClear':
+      return {
+        headline: `In range ${getTotalPercent(report.scores)} %`,
+        detail: describeScoredPeriod(report, context).replace(/^in /, 'of '),
+      };
+    case 'notScored':
+      return { headline: 'Insights', detail: 'without targets to compare yet' };
+    case 'noReadings':
+      return { headline: 'No readings', detail: period };
+    default:
+      return { headline: 'Readings missing', detail: period };
+  }
+}
