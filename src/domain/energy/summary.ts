@@ -89,8 +89,8 @@ export function summarizeEnergy(input: SummaryInput): EnergySummary {
   return { range, total: sumUsage(entries), channels, days };
 }
 
-/** Leaves out the last date, which is still running, and dates without a figure. Null when none is left. */
-export function getDailyAverageKWh({ days }: EnergySummary): number | null {
-  const values = days.slice(0, -1).flatMap(({ kWh }) => kWh ?? []);
+/** Averages the dates before `runningDate` that have a figure. Null when there is none. */
+export function getDailyAverageKWh(days: DayUsage[], runningDate: IsoDate): number | null {
+  const values = days.filter(({ date }) => date < runningDate).flatMap(({ kWh }) => kWh ?? []);
   return values.length === 0 ? null : values.reduce((sum, kWh) => sum + kWh) / values.length;
 }

@@ -12,7 +12,7 @@ export function ChannelTable({ channels }: { channels: ChannelUsage[] }): ReactE
   const [openChannelId, setOpenChannelId] = useState<string | null>(null);
   const openUsage = channels.find(({ channelId }) => channelId === openChannelId);
   const rows = channels.map((usage) => ({
-    key: usage.channelId,
+    id: usage.channelId,
     label: usage.label,
     usage,
     sourceLabel: getChannelSourceLabel(usage),

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { getDailyAverageKWh, type EnergySummary } from '../../domain/energy/summary';
+import { getDailyAverageKWh } from '../../domain/energy/summary';
+import { isPartial } from '../../domain/energy/usage';
 import { useSettings } from '../../state/AppRuntimeContext';
 import { useFormatter } from '../../state/ControllerScope';
 import { Button } from '../../ui/Button';
@@ -15,10 +16,11 @@ import { spacing, useTheme } from '../../ui/theme';
 import { createDayChartOption } from './dayChartOption';
 import { formatCost, formatDay, formatKWhWithUnit, getSourceLabel } from './energyText';
 import { UsageTable } from './UsageTable';
+import type { ReadyEnergy } from './useEnergy';
 
 const CHART_HEIGHT = 140;
 
-export function DayCard({ summary, isLive }: { summary: EnergySummary; isLive: boolean }): ReactElement {
+export function DayCard({ energy: { summary, runningDate, isLive } }: { energy: ReadyEnergy }): ReactElement {
   const { days } = summary;
   const { colors } = useTheme();
   const settings = useSettings();
@@ -27,10 +29,18 @@ export function DayCard({ summary, isLive }: { summary: EnergySummary; isLive: b
   const [isListOpen, setIsListOpen] = useState(false);
   const option = useMemo(() => {
     const barColor = isLive ? colors.accent : colors.textMuted;
-    return createDayChartOption({ days, formatter, textStyle, barColor, gridColor: colors.surfaceRaised });
-  }, [colors, days, formatter, isLive, textStyle]);
-  const averageKWh = getDailyAverageKWh(summary);
-  const averageItem = { label: 'Average full day', value: formatKWhWithUnit(averageKWh, formatter) };
+    return createDayChartOption({
+      days,
+      runningDate,
+      formatter,
+      textStyle,
+      barColor,
+      gridColor: colors.surfaceRaised,
+    });
+  }, [colors, days, formatter, isLive, runningDate, textStyle]);
+  const averageKWh = getDailyAverageKWh(days, runningDate);
+  const averageLabel = isPartial(summary.total) ? 'Average day, at least' : 'Average day';
+  const averageItem = { label: averageLabel, value: formatKWhWithUnit(averageKWh, formatter) };
   const costItem = { label: 'Average cost', value: formatCost(averageKWh, settings, formatter) };
 
   return (
@@ -53,9 +63,10 @@ export function DayCard({ summary, isLive }: { summary: EnergySummary; isLive: b
         <Sheet title="Energy per day" onClose={() => setIsListOpen(false)}>
           <UsageTable
             title="Day"
-            rows={[...days].reverse().map((day, index) => ({
-              key: day.date,
-              label: index === 0 ? 'Today so far' : formatDay(day.date, formatter),
+            rows={[...days].reverse().map((day) => ({
+              id: day.date,
+              label: formatDay(day.date, formatter),
+              detail: day.date === runningDate ? 'Part of the day' : undefined,
               usage: day,
               sourceLabel: getSourceLabel(day),
             }))}

@@ -78,9 +78,7 @@ export function EnergyReport({ energy, onRefresh }: EnergyReportProps): ReactEle
           <TotalCard summary={summary} isLive={isLive} />
           <EnergyNotes summary={summary} />
           <ChannelTable channels={summary.channels} />
-          {summary.days.length > 1 && summary.total.kWh !== null && (
-            <DayCard summary={summary} isLive={isLive} />
-          )}
+          {summary.days.length > 1 && summary.total.kWh !== null && <DayCard energy={energy} />}
           <ExportButton summary={summary} />
         </>
       )}

@@ -32,7 +32,7 @@ function EnergyContent({ state, onRefresh }: { state: EnergyState; onRefresh: ()
           icon={ZapOff}
           color="textMuted"
           title="No saved figures yet"
-          message="Energy use loads as soon as the controller is back."
+          message="They load once the controller is back."
         />
       );
     case 'error':

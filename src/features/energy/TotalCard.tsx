@@ -15,7 +15,7 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { ChannelChart } from './ChannelChart';
-import { formatCost, formatKWh, formatKWhWithUnit, getSourceLabel } from './energyText';
+import { formatCost, formatKWh, formatKWhWithUnit, getEstimateLabel } from './energyText';
 
 export function TotalCard({ summary, isLive }: { summary: EnergySummary; isLive: boolean }): ReactElement {
   const { total, channels } = summary;
@@ -26,7 +26,7 @@ export function TotalCard({ summary, isLive }: { summary: EnergySummary; isLive:
   const valueColor = isLive ? 'text' : 'textMuted';
   const totalLabel = isPartial(total) && total.kWh !== null ? 'Total, at least' : 'Total';
   const costText = formatCost(total.kWh, settings, formatter);
-  const sourceLabel = total.kWh === null ? null : getSourceLabel(total);
+  const estimateLabel = total.kWh === null ? null : getEstimateLabel(total);
 
   return (
     <Card gap="sm">
@@ -62,7 +62,7 @@ export function TotalCard({ summary, isLive }: { summary: EnergySummary; isLive:
           </Touchable>
         )}
       </Row>
-      {sourceLabel !== null && <Tag label={sourceLabel} tone={isPartial(total) ? 'warning' : 'textMuted'} />}
+      {estimateLabel !== null && <Tag label={estimateLabel} />}
       {total.kWh !== null && <ChannelChart channels={channels} isLive={isLive} />}
       <EnergyPriceSheet isOpen={isPriceOpen} onClose={() => setIsPriceOpen(false)} />
     </Card>

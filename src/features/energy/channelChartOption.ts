@@ -21,7 +21,7 @@ interface ChannelChart {
 }
 
 export const COLUMN_CHART_HEIGHT = 172;
-/** Manrope's average glyph width, as a fraction of the font size. */
+/** Manrope's average glyph width, as a fraction of the font size. A wider label is truncated. */
 const GLYPH_WIDTH = 0.52;
 const ROW_BAR_THICKNESS = 10;
 const LABEL_GAP = 6;

@@ -1,10 +1,12 @@
 import type { DayUsage } from '../../domain/energy/summary';
 import type { Formatter } from '../../domain/formatter';
+import type { IsoDate } from '../../domain/time';
 import type { ChartOption } from '../../ui/chart/echarts';
 import type { ChartTextStyle } from '../../ui/chart/useChartTextStyle';
 
 interface DayChartInput {
   days: DayUsage[];
+  runningDate: IsoDate;
   formatter: Formatter;
   textStyle: ChartTextStyle;
   barColor: string;
@@ -12,13 +14,14 @@ interface DayChartInput {
 }
 
 const WEEK_DAY_COUNT = 7;
-const MONTH_LABEL_INTERVAL = 10;
+/** Away from both ends, where a label would be wider than its bar's margin. */
+const MONTH_LABEL_INDEXES = [4, 14, 24];
 const RUNNING_DAY_OPACITY = 0.45;
 
 export function createDayChartOption(input: DayChartInput): ChartOption {
-  const { days, formatter, textStyle, barColor, gridColor } = input;
+  const { days, runningDate, formatter, textStyle, barColor, gridColor } = input;
   const isWeek = days.length <= WEEK_DAY_COUNT;
-  const lastIndex = days.length - 1;
+
   return {
     grid: { left: 0, right: 0, top: 0, bottom: 0, outerBoundsMode: 'same' },
     xAxis: {
@@ -29,7 +32,7 @@ export function createDayChartOption(input: DayChartInput): ChartOption {
       axisLabel: {
         ...textStyle,
         hideOverlap: true,
-        interval: (index) => isWeek || index % MONTH_LABEL_INTERVAL === MONTH_LABEL_INTERVAL / 2 - 1,
+        interval: (index) => isWeek || MONTH_LABEL_INDEXES.includes(index),
       },
     },
     yAxis: {
@@ -43,9 +46,9 @@ export function createDayChartOption(input: DayChartInput): ChartOption {
       barMaxWidth: 28,
       barCategoryGap: '30%',
       itemStyle: { color: barColor, borderRadius: isWeek ? 6 : 3 },
-      data: days.map(({ kWh }, index) => ({
+      data: days.map(({ kWh, date }) => ({
         value: kWh,
-        itemStyle: { opacity: index === lastIndex ? RUNNING_DAY_OPACITY : 1 },
+        itemStyle: { opacity: date === runningDate ? RUNNING_DAY_OPACITY : 1 },
       })),
     },
   };

@@ -5,7 +5,7 @@ import { MISSING_VALUE, type Formatter } from '../../domain/formatter';
 import type { IsoDate } from '../../domain/time';
 import type { AppSettings } from '../../state/settingsStore';
 
-export const UNKNOWN_VALUE = 'unknown';
+const UNKNOWN_VALUE = 'unknown';
 
 export function formatKWh(kWh: number | null, formatter: Formatter): string {
   return kWh === null ? UNKNOWN_VALUE : formatter.formatNumber(kWh, 2);
@@ -43,19 +43,19 @@ export function formatAssumption({ ratedWatts, level }: Assumption, formatter: F
   return `${formatter.formatNumber(ratedWatts, 1, 0)} W at ${formatter.formatNumber(level)} %`;
 }
 
-/** Returns the tag that qualifies the figure, or null when the figure needs none. */
-export function getSourceLabel(usage: Usage): string | null {
-  const { metered, estimated } = usage.entryCounts;
-  if (!hasEntries(usage)) {
-    return 'no record';
-  }
-  if (isPartial(usage)) {
-    return 'partial';
-  }
+export function getEstimateLabel({ entryCounts: { metered, estimated } }: Usage): string | null {
   if (estimated === 0) {
     return null;
   }
   return metered === 0 ? 'estimated' : 'partly estimated';
+}
+
+/** Returns the tag that qualifies the figure, or null when the figure needs none. */
+export function getSourceLabel(usage: Usage): string | null {
+  if (!hasEntries(usage)) {
+    return 'no record';
+  }
+  return isPartial(usage) ? 'partial' : getEstimateLabel(usage);
 }
 
 export function getChannelSourceLabel(usage: ChannelUsage): string | null {

@@ -5,7 +5,7 @@ import { getRequestFailure, type RequestFailure } from '../../api/requestError';
 import { isReachable } from '../../domain/connection';
 import { getDateRange } from '../../domain/energy/period';
 import { summarizeEnergy, type EnergySummary } from '../../domain/energy/summary';
-import { getIsoDate, SECOND_MS } from '../../domain/time';
+import { getIsoDate, SECOND_MS, type IsoDate } from '../../domain/time';
 import { useController, useSession } from '../../state/ControllerScope';
 import { useLiveState } from '../../state/liveHooks';
 import { ENERGY_REFRESH_INTERVAL_MS, useEnergyRecords } from '../../state/queries/energy';
@@ -18,6 +18,8 @@ export interface ReadyEnergy {
   status: 'ready';
   summary: EnergySummary;
   updatedAtMs: number;
+  /** The date of the download, whose records are incomplete. It is before today in an old cache. */
+  runningDate: IsoDate;
   nowMs: number;
   isLive: boolean;
   /** Why the latest refresh failed, unless the connection notice already explains it. */
@@ -55,10 +57,11 @@ export function useEnergy(dayCount: number): { state: EnergyState; refreshEnergy
     const failure = error && isOnline ? getRequestFailure(error) : null;
     // The estimates would change as soon as the first download of the profiles arrives.
     const isAwaitingProfiles = profilesQuery.isLoading && !profilesQuery.isFetched;
-    if (summary && !isAwaitingProfiles) {
+    if (data && summary && !isAwaitingProfiles) {
+      const runningDate = data.lastDate;
       const isRecent = nowMs - dataUpdatedAt < 2 * ENERGY_REFRESH_INTERVAL_MS;
-      const isLive = isOnline && !error && isRecent && data?.lastDate === today;
-      return { status: 'ready', summary, updatedAtMs: dataUpdatedAt, nowMs, isLive, failure };
+      const isLive = isOnline && !error && isRecent && runningDate === today;
+      return { status: 'ready', summary, updatedAtMs: dataUpdatedAt, runningDate, nowMs, isLive, failure };
     }
     if (!isOnline && connectionStatus !== 'Connecting' && !isFetching) {
       return { status: 'offline' };

@@ -45,7 +45,7 @@ describe('periods', () => {
 
     await openTab('7 d');
 
-    expect(screen.getByLabelText('Average full day: 3.00 kWh')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Average day: 3.00 kWh')).toBeOnTheScreen();
   });
 });
 

@@ -121,6 +121,15 @@ describe('offline after a relaunch', () => {
     expect(screen.getByText('No saved figures for this period')).toBeOnTheScreen();
   });
 
+  it('leaves yesterday’s incomplete figures out of the daily average', async () => {
+    await relaunchOffline(12 * HOUR_MS);
+
+    await openTab('7 d');
+
+    expect(screen.getByText('kWh per day')).toBeOnTheScreen();
+    expect(screen.queryByText('Average day')).toBeNull();
+  });
+
   it('keeps yesterday’s figures in the longer periods', async () => {
     await relaunchOffline(12 * HOUR_MS);
 

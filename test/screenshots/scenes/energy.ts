@@ -22,7 +22,7 @@ function failEnergyRequests(simulator: Simulator): void {
 function prepareIncompleteRecords({ simulator: { state } }: { simulator: Simulator }): void {
   state.channels.find(({ id }) => id === 'fan2')!.ratedWatts = null;
   state.energy = state.energy
-    .filter(({ channelId, date }) => !/light[34]|relay2|fan1/.test(channelId) && date !== '2026-05-16')
+    .filter(({ channelId, date }) => !/relay2|fan1/.test(channelId) && date !== '2026-05-16')
     .map((record) => {
       const isUnmetered =
         record.channelId === 'fan2' || (record.channelId === 'light2' && record.date < '2026-05-18');
@@ -50,7 +50,7 @@ export const scenes: Scene[] = [
     async prepareScreen({ page }) {
       await openEnergy(page, '7 d');
       await page.getByRole('button', { name: 'All days' }).click();
-      await page.getByText('Today so far').waitFor();
+      await page.getByText('Part of the day').waitFor();
     },
   },
   {
