@@ -1,4 +1,5 @@
 import type { Channel } from '../channel';
+import { estimateKWh } from '../energy/estimate';
 import { getLightWindows } from '../lightSchedule';
 import type { LightScheduleEntry } from '../profile';
 import { getCoveredMinutes } from '../timeWindow';
@@ -13,19 +14,19 @@ export function findLight(channels: Channel[], channelIndex: number): Channel | 
 }
 
 export interface EnergyProjection {
-  dailyKwh: number;
+  dailyKWh: number;
   /** Lights that the schedule turns on, but that have no rated watts and so are not counted. */
   unratedLights: Channel[];
 }
 
 /** Projects the lights' energy from their rated watts. Entries for lights that `channels` lacks are ignored. */
 export function projectLightEnergy(schedule: LightScheduleEntry[], channels: Channel[]): EnergyProjection {
-  const projection: EnergyProjection = { dailyKwh: 0, unratedLights: [] };
+  const projection: EnergyProjection = { dailyKWh: 0, unratedLights: [] };
   for (const entry of schedule.filter(({ level }) => level > 0)) {
     const light = findLight(channels, entry.channelIndex);
     if (light?.ratedWatts) {
-      const watts = light.ratedWatts * (light.dimmable ? entry.level / 100 : 1);
-      projection.dailyKwh += (watts * getLightMinutes([entry])) / 60 / 1000;
+      const level = light.dimmable ? entry.level : 100;
+      projection.dailyKWh += estimateKWh({ ratedWatts: light.ratedWatts, level }, getLightMinutes([entry]));
     } else if (light) {
       projection.unratedLights.push(light);
     }

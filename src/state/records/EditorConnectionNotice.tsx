@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 import { Notice } from '../../ui/Notice';
 import { useController } from '../ControllerScope';
 import { useLiveState } from '../liveHooks';
+import { useOpenPairScreen } from '../useOpenPairScreen';
 
 /** Warns that saving will fail. Renders nothing while it can succeed. */
 export function EditorConnectionNotice(): ReactNode {
   const { name } = useController();
   const status = useLiveState((state) => state.status);
+  const openPairScreen = useOpenPairScreen();
   if (status !== 'Offline' && status !== 'AuthFailed') {
     return null;
   }
@@ -18,6 +20,7 @@ export function EditorConnectionNotice(): ReactNode {
       icon={WifiOff}
       title={status === 'Offline' ? `${name} is offline` : `${name} needs its password again`}
       message="You can keep editing, but saving needs a connection."
+      actions={status === 'AuthFailed' ? [{ label: 'Enter password', onPress: openPairScreen }] : []}
     />
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
 import { Notice } from '../../ui/Notice';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Stack } from '../../ui/Stack';
 import { DeleteRecordSheet } from './DeleteRecordSheet';
 import { EditorConnectionNotice } from './EditorConnectionNotice';
 import type { NamedDraft, StoredRecord } from './recordTypes';
@@ -73,7 +74,10 @@ export function RecordEditor<
       }
     >
       <EditorConnectionNotice />
-      {children}
+      {/* An edit during a save would be lost when the screen closes. */}
+      <Stack gap="md" style={{ pointerEvents: status.isPending ? 'none' : 'auto' }}>
+        {children}
+      </Stack>
       {deleteRestriction ? <Notice icon={Trash} message={deleteRestriction} /> : null}
       {initialItem && !deleteRestriction && (
         <Button

@@ -63,11 +63,9 @@ export class RecordGateway<Draft extends NamedDraft, Item extends StoredRecord<D
     if (!failure && updateItems) {
       queryClient.setQueryData<Item[]>(this.queryKey, (items) => items && updateItems(items));
     }
-    // The list stays stale, and so is fetched again later, if the refetch below fails.
-    await queryClient.invalidateQueries({ queryKey: this.queryKey, refetchType: 'none' });
     // Profiles and rules switch channels.
     void this.session.refresh();
-    const refetch = this.readItems();
+    const refetch = this.readBackItems();
     if (!failure) {
       await (updateItems ? undefined : refetch);
       return { outcome: 'confirmed' };
@@ -88,6 +86,15 @@ export class RecordGateway<Draft extends NamedDraft, Item extends StoredRecord<D
 
   private findBlocker(): RequestFailure | null {
     return findWriteBlocker(this.session.liveStore, this.runtime.activityStore);
+  }
+
+  private async readBackItems(): Promise<Item[] | RequestFailure> {
+    const items = await this.readItems();
+    if (!Array.isArray(items)) {
+      // The list's own query then either catches up or shows that it is out of date.
+      void this.runtime.queryClient.invalidateQueries({ queryKey: this.queryKey });
+    }
+    return items;
   }
 
   /** Bypasses `fetchQuery`, which joins an older request and resolves with cached data when it is cancelled. */

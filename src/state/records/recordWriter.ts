@@ -24,8 +24,9 @@ export class RecordWriter<Draft extends NamedDraft, Item extends StoredRecord<Dr
   /** Creates a record. If an earlier, unconfirmed call did create it, updates that record instead. */
   createRecord(draft: Draft): Promise<WriteResult> {
     return this.gateway.runWithFreshItems((items) => {
+      // A name alone could belong to a record from another phone, which must not be overwritten.
       const createdItem = items.find((item) =>
-        this.unconfirmedDrafts.some(({ name }) => isSameName(name, item.name)),
+        this.unconfirmedDrafts.some((unconfirmedDraft) => this.matchesDraft(item, unconfirmedDraft)),
       );
       return this.saveDraft(draft, createdItem, items);
     });

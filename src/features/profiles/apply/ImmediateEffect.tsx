@@ -14,20 +14,20 @@ const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
 function describeChange({ light, kind, level }: LightChange): string {
   switch (kind) {
     case 'turnsOn':
-      return light.dimmable ? `on at ${level} %` : 'on';
+      return light.dimmable ? `Turning on at ${level} %` : 'Turning on';
     case 'turnsOff':
-      return 'off';
+      return 'Turning off';
     case 'changesLevel':
-      return `to ${level} %`;
+      return `Changing to ${level} %`;
   }
 }
 
-/** Returns one line per distinct change, such as "Light 1, Light 2: off". */
+/** Returns one line per distinct change, such as "Turning off: Light 1, Light 2". */
 function describeChanges(changes: LightChange[]): string {
   return [...new Set(changes.map(describeChange))]
     .map((description) => {
       const matchingChanges = changes.filter((change) => describeChange(change) === description);
-      return `${matchingChanges.map(({ light }) => light.label).join(', ')}: ${description}`;
+      return `${description}: ${matchingChanges.map(({ light }) => light.label).join(', ')}`;
     })
     .join('\n');
 }

@@ -16,13 +16,13 @@ export function EnergyPreview({ control }: { control: Control<ProfileValues> }):
   const formatter = useFormatter();
   const { energyPrice, currency } = useSettings();
   const channels = useLiveState((state) => state.channels);
-  const { dailyKwh, unratedLights } = projectLightEnergy(useDraftSchedule(control), channels);
+  const { dailyKWh, unratedLights } = projectLightEnergy(useDraftSchedule(control), channels);
   if (channels.length === 0) {
     return null;
   }
 
   const statistics: Statistic[] = [
-    { label: 'Energy per day', value: `${formatter.formatNumber(dailyKwh, 2)} kWh` },
+    { label: 'Energy per day', value: `${formatter.formatNumber(dailyKWh, 2)} kWh` },
   ];
   const sentences = ['Projected from the lights’ rated watts.'];
   if (unratedLights.length > 0) {
@@ -35,10 +35,10 @@ export function EnergyPreview({ control }: { control: Control<ProfileValues> }):
   } else {
     statistics.push({
       label: 'Cost per day',
-      value: formatter.formatMoney(dailyKwh * energyPrice, currency),
+      value: formatter.formatMoney(dailyKWh * energyPrice, currency),
     });
   }
-  const isUnknown = dailyKwh === 0 && unratedLights.length > 0;
+  const isUnknown = dailyKWh === 0 && unratedLights.length > 0;
   return (
     <>
       <Divider />

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Simulator } from '../../../dev/simulator/simulator';
+import type { Profile } from '../../../src/domain/profile';
+import { renderApp, type RenderOptions, type TestApp } from '../../support/renderApp';
+import { enterText, openTab, pressButton } from '../../support/userActions';
+
+export async function openProfileList(options?: RenderOptions): Promise<TestApp> {
+  const app = await renderApp(options);
+  await openTab('Automation');
+  return app;
+}
+
+/** Opens the editor on the main tent's inactive profile with the id `chili`. */
+export async function openChiliEditor(options?: RenderOptions): Promise<TestApp> {
+  const app = await openProfileList(options);
+  await pressButton('Edit Chili 12/12');
+  return app;
+}
+
+/** Opens the editor on the Flowering template. */
+export async function openNewProfileEditor(options?: RenderOptions): Promise<TestApp> {
+  const app = await openProfileList(options);
+  await pressButton('New profile');
+  await pressButton(/^Flowering/);
+  return app;
+}
+
+export async function pickTime(label: string, time: string): Promise<void> {
+  await pressButton(label);
+  await enterText(`${label} picker`, time);
+  await pressButton('Done');
+}
+
+export function getProfile(simulator: Simulator, idOrName: string): Profile {
+  const profile = simulator.state.profiles.find(({ id, name }) => id === idOrName || name === idOrName);
+  if (!profile) {
+    throw new Error(`The simulator has no profile with the id or name "${idOrName}"`);
+  }
+  return profile;
+}
+
+/** Returns `METHOD /path` for each request that was not a GET. */
+export function getWrites({ requestLog }: Simulator): string[] {
+  return requestLog.filter(({ method }) => method !== 'GET').map(({ method, path }) => `${method} ${path}`);
+}
+
+/** Returns the error that a text field shows, or its unit while it has none. */
+export function getFieldHint(label: string): string | undefined {
+  return screen.getByLabelText(label).props.accessibilityHint;
+}
+
+export function isEditorOpen(): boolean {
+  return screen.queryByLabelText('Day humidity', { includeHiddenElements: true }) !== null;
+}
+
+/** Answers every request with `method` without applying it. */
+export function refuseRequests(
+  simulator: Simulator,
+  method: string,
+  status: number,
+  body: object = {},
+): void {
+  simulator.faults.setInterceptor((request, respond) =>
+    request.method === method ? Response.json(body, { status }) : respond(),
+  );
+}
