@@ -13,8 +13,8 @@ export function AddressHelp({ slot }: { slot: SlotContents | undefined }): React
       <Card title={`Reach ${slot.name} away from home`} gap="lg">
         <ListRow
           icon={ShieldCheck}
-          title="With a VPN (recommended)"
-          subtitle="Connect this phone to your home VPN, then enter the controller’s address on it."
+          title="With a VPN"
+          subtitle="Recommended. Connect this phone to your home VPN, then enter the controller’s address on it."
         />
         <ListRow
           icon={Globe}

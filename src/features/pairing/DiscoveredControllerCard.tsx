@@ -43,8 +43,8 @@ export function DiscoveredControllerCard({ controller }: { controller: Discovere
           name={savedController?.name ?? name}
           details={details.filter(Boolean).join(' · ')}
         >
-          {savedController && <Tag label="Already paired" tone="accent" />}
-          {hasNewAddress && <Tag label="New address" tone="warning" />}
+          {savedController && !hasNewAddress && <Tag label="Already paired" tone="accent" />}
+          {hasNewAddress && <Tag label="Paired · new address" tone="warning" />}
         </ControllerIdentity>
         <Icon icon={ChevronRight} color="textMuted" size={18} />
       </Row>

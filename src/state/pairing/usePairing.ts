@@ -18,8 +18,7 @@ export type PairingTarget = {
 
 export type PairingFailure = RequestFailure | { kind: 'localNetworkDenied' } | { kind: 'storage' };
 
-export type PairingState =
-  { status: 'idle' | 'pending' | 'paired' } | { status: 'failed'; failure: PairingFailure };
+type PairingState = { status: 'idle' | 'pending' | 'paired' } | { status: 'failed'; failure: PairingFailure };
 
 export interface PairingInput {
   password: string;

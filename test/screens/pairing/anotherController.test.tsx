@@ -6,8 +6,7 @@ import { advanceTime } from '../../support/advanceTime';
 import { getSimulatorAddress } from '../../support/fixture';
 import { renderApp } from '../../support/renderApp';
 import { enterText, pressButton } from '../../support/userActions';
-import { openRoute } from './openRoute';
-import { enterAddress, submitPairForm } from './pairingActions';
+import { enterAddress, findMoreControllers, submitPairForm } from './pairingActions';
 
 describe('pairing a second controller', () => {
   async function openSecondController(name: string) {
@@ -15,7 +14,7 @@ describe('pairing a second controller', () => {
     const definition = { ...SEEDLING_SHELF, name };
     app.network.attach(getSimulatorAddress(1), createSimulator({ definition }));
     app.services.discovery.controllers = [{ ...definition, ...getSimulatorAddress(1) }];
-    await openRoute('Discovery');
+    await findMoreControllers();
     await pressButton(new RegExp(name));
     return app;
   }
@@ -66,7 +65,7 @@ describe('pairing a saved serial by hand', () => {
   ])('%s', async (_title, host, expectedFields) => {
     const app = await renderApp({ savedController: { name: 'Attic' } });
     app.network.attach({ host, port: 443 }, app.simulator);
-    await openRoute('Discovery');
+    await findMoreControllers();
 
     await enterAddress(`https://${host}`);
     await submitPairForm();
@@ -79,14 +78,14 @@ describe('a discovered controller that is already paired', () => {
   it('is tagged, under its saved name', async () => {
     await renderApp({ savedController: { name: 'Attic' } });
 
-    await openRoute('Discovery');
+    await findMoreControllers();
 
     expect(screen.getByRole('button', { name: /Attic/ })).toHaveTextContent(/Already paired/);
   });
 
   it('opens its Dashboard without a password', async () => {
     await renderApp({ definitions: [MAIN_TENT, SEEDLING_SHELF] });
-    await openRoute('Discovery');
+    await findMoreControllers();
 
     await pressButton(/Seedling shelf/);
 
@@ -96,9 +95,9 @@ describe('a discovered controller that is already paired', () => {
 
   it('moves to a new address after a login there', async () => {
     const app = await renderApp({ savedController: { homeAddress: getSimulatorAddress(9) } });
-    await openRoute('Discovery');
+    await findMoreControllers();
 
-    await pressButton(/New address/);
+    await pressButton(/new address/);
     await submitPairForm();
     await advanceTime(1000);
 

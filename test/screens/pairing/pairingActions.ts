@@ -15,6 +15,13 @@ export async function openDiscoveredController(name = MAIN_TENT.name): Promise<v
   await pressButton(new RegExp(name));
 }
 
+/** From the tabs. */
+export async function findMoreControllers(): Promise<void> {
+  await pressButton(/switch controller/);
+  await pressButton('Add controller');
+  await advanceTime(1000);
+}
+
 export async function submitAddressForm(host: string, port?: string): Promise<void> {
   await enterText('Host', host);
   if (port !== undefined) {

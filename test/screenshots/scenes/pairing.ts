@@ -63,7 +63,15 @@ async function openRepairScreen({ page, simulator, advanceTime }: AppSession): P
   simulator.faults.revokeTokens();
   await advanceTime(5000);
   await pressButton(page, 'Enter password');
-  await page.getByText('Pair again').waitFor();
+  await page.getByRole('heading', { name: 'Pair again' }).waitFor();
+}
+
+async function openRemoteAddressScreen({ page, simulator, advanceTime }: AppSession): Promise<void> {
+  await page.getByText('Online').waitFor();
+  simulator.faults.powerOff();
+  await advanceTime(50_000);
+  await pressButton(page, 'Add remote address');
+  await page.getByText('With a port forward').waitFor();
 }
 
 export const scenes: Scene[] = [
@@ -147,6 +155,31 @@ export const scenes: Scene[] = [
   createFailureScene('pair-storage-failure', 'Can’t save to this phone', ({ configureFakes }) =>
     configureFakes({ tokenStoreFailure: 'write' }),
   ),
+  {
+    name: 'discovery-already-paired',
+    pairedCount: 2,
+    async prepareScreen({ page, addresses, configureFakes }) {
+      await page.getByText('Online').waitFor();
+      await configureFakes({
+        discoveredControllers: addresses.map((address, index) =>
+          index === 0 ? address : { ...address, host: 'localhost' },
+        ),
+      });
+      await pressButton(page, /switch controller/);
+      await pressButton(page, 'Add controller');
+      await page.getByText('2 controllers found').waitFor();
+    },
+  },
+  { name: 'manual-address-remote', pairedCount: 1, prepareScreen: openRemoteAddressScreen },
+  {
+    name: 'pair-confirm-address',
+    pairedCount: 1,
+    async prepareScreen(app) {
+      await openRemoteAddressScreen(app);
+      await submitAddress(app.page, 'https://garden.example.net', '8443');
+      await app.page.getByText('Confirm address').waitFor();
+    },
+  },
   { name: 'pair-again', pairedCount: 1, prepareScreen: openRepairScreen },
   {
     name: 'pair-different-controller',
