@@ -25,7 +25,7 @@ export function AddressOfferNotice({ address, onDismiss }: AddressOfferNoticePro
       }
     : {
         title: `${name} has a new address`,
-        message: `It moved from ${formatAddress(homeAddress)} to ${formatAddress(address)}. Use it if you’re on your own Wi-Fi.`,
+        message: `It moved from ${formatAddress(homeAddress)} to ${formatAddress(address)}. Only accept this on a network you trust.`,
         label: 'Use new address',
       };
   return (

@@ -63,7 +63,7 @@ function StaleNotice(): ReactNode {
       tone="warning"
       icon={WifiOff}
       title={`No new data from ${name}`}
-      message={joinSentences(lastPollText, 'Still trying.')}
+      message={joinSentences(lastPollText, retryStep.resultText, 'Still trying.')}
       actions={[...retryStep.actions, ...(remoteAddress ? [locationAction] : [])]}
     />
   );

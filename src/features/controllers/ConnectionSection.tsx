@@ -11,7 +11,6 @@ import { useController } from '../../state/ControllerScope';
 import { Card } from '../../ui/Card';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Divider } from '../../ui/Divider';
-import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { useOpenPairScreen, useSaveController } from './controllerActions';
@@ -52,16 +51,18 @@ export function ConnectionSection(): ReactElement {
           title={remoteAddress ? 'Remote address' : 'Add remote address'}
           subtitle={remoteAddress ? formatAddress(remoteAddress) : 'For a VPN or port forward'}
           onPress={() => editAddress('Away')}
-          trailing={
-            remoteAddress && (
-              <IconButton
-                icon={Trash}
-                label="Remove remote address"
-                onPress={() => setIsConfirmingRemoval(true)}
-              />
-            )
-          }
         />
+        {remoteAddress && (
+          <>
+            <Divider />
+            <ListRow
+              icon={Trash}
+              color="danger"
+              title="Remove remote address"
+              onPress={() => setIsConfirmingRemoval(true)}
+            />
+          </>
+        )}
         <Divider />
         <ListRow
           icon={KeyRound}

@@ -63,6 +63,12 @@ export function ControllerHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingStart: spacing.lg, paddingEnd: spacing.sm },
-  switcherButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  switcherButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingEnd: spacing.sm,
+  },
   badgeRow: { paddingBottom: spacing.xs },
 });

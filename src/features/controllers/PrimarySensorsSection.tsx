@@ -40,7 +40,7 @@ function PrimarySensorRow({ type, primarySensor }: PrimarySensorRowProps): React
     <>
       <ListRow
         {...SENSOR_APPEARANCE[type]}
-        title={type}
+        title={`${type} sensor`}
         subtitle={primarySensor?.label ?? (isOnline ? 'No sensor connected' : 'Not known yet')}
         onPress={candidates.length > 1 ? () => setIsOpen(true) : undefined}
       />
