@@ -62,6 +62,14 @@ export const scenes: Scene[] = [
       await app.page.mouse.move(x + 150, y + 60, { steps: 10 });
     },
   }),
+  createScene('event', {
+    prepareSimulators: ({ simulator }) => simulator.faults.plantScenario('heatSpike'),
+    async prepareScreen({ page }) {
+      await page.getByRole('button', { name: /Open Insights/ }).click();
+      await page.getByRole('button', { name: /^Too warm/ }).click();
+      await page.getByRole('img', { name: /around the event/ }).waitFor();
+    },
+  }),
   createScene('fahrenheit', {
     locale: 'en-US',
     settings: { temperatureUnit: 'F' },
