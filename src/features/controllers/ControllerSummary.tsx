@@ -22,7 +22,9 @@ export function ControllerSummary({ model, trailingIcon }: ControllerSummaryProp
     <Stack gap="sm">
       <Row gap="sm">
         <Row wrap flex={1} justify="space-between" style={styles.title}>
-          <Text variant="heading">{name}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={1.6}>
+            {name}
+          </Text>
           <Tag {...CONNECTION_BADGES[status]} hasDot />
         </Row>
         <Icon {...trailingIcon} />

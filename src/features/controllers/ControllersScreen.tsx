@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { useAppRuntime, useSavedControllers } from '../../state/AppRuntimeContext';
@@ -17,7 +16,7 @@ export function ControllersScreen(_props: StaticScreenProps<undefined>): ReactEl
   return (
     <Screen
       header={<ScreenHeader title="Controllers" onBack={navigation.goBack} />}
-      footer={<Button label="Add controller" icon={Plus} onPress={() => navigation.navigate('Discovery')} />}
+      footer={<Button label="Add controller" onPress={() => navigation.navigate('Discovery')} />}
       onRefresh={() => Promise.all([...registry.sessions.values()].map((session) => session.refresh()))}
     >
       {controllers.map(({ id }) => (

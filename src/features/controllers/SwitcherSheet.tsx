@@ -65,7 +65,7 @@ export function SwitcherSheet({ onClose }: SwitcherProps): ReactElement {
   }
 
   return (
-    <Sheet title="Switch controller" onClose={onClose}>
+    <Sheet title="Your controllers" onClose={onClose}>
       {controllers.map(({ id }) => (
         <ControllerScope key={id} controllerId={id}>
           <SwitcherOption onClose={onClose} />

@@ -56,7 +56,7 @@ export function TimeZoneScreen(_props: StaticScreenProps<{ controllerId: string 
 
   return (
     <SearchScreen
-      title="Controller’s time zone"
+      title="Time zone"
       placeholder="City or continent"
       emptyResult={{ title: 'No time zone found', message: 'Try the nearest large city, in English.' }}
       findKeys={(query) => findTimeZones(query, firstZones)}

@@ -56,6 +56,17 @@ describe('the switcher', () => {
     expect(screen.getByText('Pump manually on')).toBeOnTheScreen();
   });
 
+  it('keeps a running pump visible among more flags than it shows', async () => {
+    const shelf = await renderWithShelf({ soil: 20 });
+    for (const channel of shelf.state.channels) {
+      Object.assign(channel, { on: true, mode: 'Manual', overrideUntil: '2026-05-20T14:30:00Z' });
+    }
+
+    await openSwitcher();
+
+    expect(getSwitcherLabel('Seedling shelf')).toMatch(/kPa, Pump manually on, .*, 3 more$/);
+  });
+
   it('shows a dash for a null temperature and its VPD, beside the humidity', async () => {
     await renderWithShelf({ temperature: null, humidity: 58.4 });
 

@@ -166,6 +166,12 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'connection-stale',
+    ...WITH_REMOTE_ADDRESS,
+    prepareSimulators: ({ simulator }) => simulator.faults.powerOff(),
+    prepareScreen: ({ page }) => page.getByText('No new data from Main tent').waitFor(),
+  },
+  {
     name: 'connection-pair-again',
     ...WITH_REMOTE_ADDRESS,
     async prepareScreen(app) {
