@@ -77,6 +77,7 @@ export function ProfileCard({
         {!isNarrow && status}
         <IconButton icon={Ellipsis} label={`More actions for ${name}`} onPress={onOpenActions} />
       </Row>
+      {isNarrow && active && status}
       <Pressable accessible={false} tabIndex={-1} onPress={onEdit} style={styles.details}>
         <LightTimeline
           windows={getLightWindows(lightSchedule)}
@@ -90,7 +91,7 @@ export function ProfileCard({
           ]}
         />
       </Pressable>
-      {isNarrow && status}
+      {isNarrow && !active && status}
     </Card>
   );
 }

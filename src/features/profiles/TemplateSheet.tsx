@@ -10,6 +10,8 @@ import { Text } from '../../ui/Text';
 import { formatLightHours, formatTargets } from './profileText';
 import { useProfileNavigation } from './useProfileNavigation';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function TemplateSheet({ onClose }: { onClose: () => void }): ReactElement {
   const formatter = useFormatter();
   const { createProfile } = useProfileNavigation();
@@ -21,12 +23,13 @@ export function TemplateSheet({ onClose }: { onClose: () => void }): ReactElemen
       {PHASES.map((phase) => {
         const template = PROFILE_TEMPLATES[phase];
         const { temperature, humidity } = formatTargets(template, formatter);
+        const facts = [formatLightHours(template.lightSchedule), temperature, humidity];
         return (
           <ListRow
             key={phase}
             {...PHASE_APPEARANCE[phase]}
             title={phase}
-            subtitle={[formatLightHours(template.lightSchedule), temperature, humidity].join(' · ')}
+            subtitle={facts.map((fact) => fact.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
             onPress={() => {
               onClose();
               createProfile(template);

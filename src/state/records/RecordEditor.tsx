@@ -12,6 +12,7 @@ import { DeleteRecordSheet } from './DeleteRecordSheet';
 import { EditorConnectionNotice } from './EditorConnectionNotice';
 import type { NamedDraft, StoredRecord } from './recordTypes';
 import { SaveConflictSheet } from './SaveConflictSheet';
+import { SaveErrorNotice } from './SaveErrorNotice';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import { useRecordSave, type RecordForm } from './useRecordSave';
 
@@ -63,15 +64,7 @@ export function RecordEditor<
     <FormScreen
       submitCount={submitCount}
       header={<ScreenHeader title={title} onBack={() => navigation.goBack()} trailing={saveButton} />}
-      footer={
-        status.error && (
-          <Notice
-            tone="danger"
-            {...status.error}
-            actions={[{ label: 'Dismiss', onPress: status.clearError }]}
-          />
-        )
-      }
+      footer={status.error && <SaveErrorNotice {...status.error} onDismiss={status.clearError} />}
     >
       <EditorConnectionNotice />
       {/* An edit during a save would be lost when the screen closes. */}

@@ -5,7 +5,7 @@ import { useAppRuntime } from '../AppRuntimeContext';
 import { describeUnconfirmedWrite, type WriteResult } from './writeResult';
 
 /** Toast titles, such as "Rule saved" and "Rule not saved". */
-export interface WriteTitles {
+interface WriteTitles {
   success: string;
   failure: string;
 }

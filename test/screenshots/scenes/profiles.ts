@@ -52,7 +52,7 @@ async function goOffline({ page, simulator, advanceTime }: AppSession): Promise<
 
 const listScenes = [
   createScene('profiles-list', 'Edit Basil 18/6'),
-  createScene('profiles-long-name', LONG_NAME, undefined, {
+  createScene('profiles-long-name', `Edit ${LONG_NAME}`, undefined, {
     settings: { temperatureUnit: 'F' },
     prepareSimulators({ simulator }) {
       simulator.state.profiles[1]!.name = LONG_NAME;
@@ -120,6 +120,17 @@ const editorScenes = [
   createScene('profile-editor-offline', 'Dismiss', async (app) => {
     await goOffline(app);
     await editChili(app);
+    await pressButtons(app.page, 'Save');
+  }),
+  createScene('profile-editor-unconfirmed', /may or may not/, async (app) => {
+    await editChili(app);
+    app.simulator.faults.setInterceptor(({ method }, respond) => {
+      if (method !== 'PUT') {
+        return respond();
+      }
+      app.simulator.faults.setInterceptor(() => new Response('', { status: 500 }));
+      return new Response('', { status: 500 });
+    });
     await pressButtons(app.page, 'Save');
   }),
   createScene('profile-editor-discard', 'Discard your changes?', async (app) => {
