@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import storageV1 from '../../../test/fixtures/storageV1.json';
 import { createTokenStore } from './tokenStore';
 
 const mockKeychain = {
@@ -72,6 +73,18 @@ it('deletes only the token of the given serial', async () => {
   await store.deleteToken('GC:A1');
 
   expect([await store.getToken('GC:A1'), await store.getToken('GC:B2')]).toEqual([null, 'second']);
+});
+
+it('reads the keychain entries of storage format 1 after the launch purge', async () => {
+  for (const [key, value] of Object.entries(storageV1.keychain)) {
+    mockKeychain.entries.set(key, { value, accessibility: 6 });
+  }
+  const serials = Object.keys(storageV1.tokens);
+  const store = createTokenStore();
+
+  await store.deleteTokensExcept(serials);
+
+  expect(await Promise.all(serials.map(store.getToken))).toEqual(Object.values(storageV1.tokens));
 });
 
 it('restricts every entry to this device while it is unlocked', async () => {
