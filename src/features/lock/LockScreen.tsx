@@ -17,9 +17,9 @@ import { spacing } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const PROMPT_TEXTS = {
-  initial: { message: 'Your controllers keep running while the app is locked.', buttonLabel: 'Unlock' },
-  retry: { message: 'Not unlocked yet. Try your face or fingerprint again.', buttonLabel: 'Try again' },
-  passcode: { message: 'You can also unlock with this phone’s passcode.', buttonLabel: 'Use passcode' },
+  initial: { message: 'Your controllers keep running.', buttonLabel: 'Unlock' },
+  retry: { message: 'Use your face or fingerprint to unlock.', buttonLabel: 'Try again' },
+  passcode: { message: 'You can also use this phone’s passcode.', buttonLabel: 'Use passcode' },
 };
 
 interface LockLayoutProps {

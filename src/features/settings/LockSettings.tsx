@@ -44,7 +44,12 @@ function LockTimeoutRow(): ReactElement {
   const reportSave = useReportedSave();
   return (
     <>
-      <ListRow icon={Timer} title="Lock" value={formatTimeout(timeoutMin)} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon={Timer}
+        title="Auto-lock"
+        value={formatTimeout(timeoutMin)}
+        onPress={() => setIsOpen(true)}
+      />
       <OptionSheet
         isOpen={isOpen}
         title="Lock after leaving the app"
@@ -71,7 +76,7 @@ export function LockSettings(): ReactElement {
   return (
     <>
       <SectionHeader title="Security" />
-      <Card>
+      <Card gap="sm">
         <ListRow
           icon={LockKeyhole}
           color={isUnavailable ? 'textMuted' : 'accent'}

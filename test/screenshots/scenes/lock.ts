@@ -29,7 +29,7 @@ export const scenes: Scene[] = [
     name: 'lock-retry',
     async prepareScreen({ page }) {
       await clickButtons(page, 'Fail');
-      await page.getByText('Not unlocked yet').waitFor();
+      await page.getByText('Try again').waitFor();
     },
   },
   {
