@@ -18,7 +18,7 @@ describe('storage format 1', () => {
 
     await pressButton('Settings');
 
-    expect(screen.getByText(/£0\.30/)).toBeOnTheScreen();
+    expect(screen.getByText(/0\.30 GBP/)).toBeOnTheScreen();
   });
 
   it('opens the lock settings', async () => {
