@@ -4,6 +4,7 @@ import { CHANNEL_KINDS, CHANNEL_MODES } from '../../domain/channel';
 import type { EnergyRecord } from '../../domain/energyRecord';
 import type { ChartPoint } from '../../domain/history/downsample';
 import type { HistorySummary } from '../../domain/history/summary';
+import type { Visit } from '../../domain/insights/visit';
 import { PHASES, type Profile } from '../../domain/profile';
 import { RULE_ACTIONS, RULE_OPERATORS, type Rule } from '../../domain/rule';
 import { SENSOR_TYPES } from '../../domain/sensor';
@@ -131,10 +132,16 @@ const historySummarySchema: yup.ObjectSchema<HistorySummary> = yup.object({
   missingRanges: yup.array(timeRange).defined(),
 });
 
+const visitSchema: yup.ObjectSchema<Visit> = yup.object({
+  startedAtMs: number,
+  previousVisitAtMs: nullableNumber,
+});
+
 /** The data of each persisted query, by the second element of its key. */
 export const QUERY_DATA_SCHEMAS: ReadonlyMap<unknown, yup.Schema> = new Map<string, yup.Schema>([
   ['profiles', yup.array(profileSchema)],
   ['rules', yup.array(ruleSchema)],
   ['energy', yup.object({ lastDate: isoDate, records: yup.array(energyRecordSchema).defined() })],
   ['historySummary', historySummarySchema],
+  ['visit', visitSchema],
 ]);

@@ -83,6 +83,8 @@ export async function recordFullRun(): Promise<RunRecord> {
   await pressButton(/^Tent RH/);
   await pressButton('Share as CSV');
   await pressButton('Back');
+  await pressButton(/Open Insights$/);
+  await pressButton('Back');
   await openTab('Energy');
   await pressButton('Share as CSV');
   await openTab('Control');
