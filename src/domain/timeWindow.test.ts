@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { DAY_MS, HOUR_MS, MINUTES_PER_DAY } from './time';
+import { DAY_MS, getMinuteOfDay, HOUR_MS, MINUTE_MS, MINUTES_PER_DAY } from './time';
 import {
   createTimeWindow,
   getCoveredMinutes,
@@ -75,6 +75,36 @@ describe('getCoveredMinutes', () => {
 });
 
 describe('getWindowPeriods', () => {
+  const DAYS = [
+    ['an ordinary day', 'America/Los_Angeles', '2026-05-20T07:00:00Z'],
+    ['a 23 h day', 'Europe/Berlin', '2026-03-29T01:00:00Z'],
+    ['a 25 h day', 'Europe/Berlin', '2026-10-25T01:00:00Z'],
+    ['a day without a midnight', 'America/Santiago', '2026-09-06T04:00:00Z'],
+    ['a day with 23:00 twice', 'America/Santiago', '2026-04-05T03:00:00Z'],
+    ['a 30 min shift', 'Australia/Lord_Howe', '2026-04-04T15:00:00Z'],
+  ];
+
+  it.each(DAYS)('agrees with the wall clock around %s', (_title, timeZone, transition) => {
+    const transitionMs = Date.parse(transition);
+    const range = { startMs: transitionMs - DAY_MS, endMs: transitionMs + DAY_MS };
+    const nearbyMinute = fc
+      .integer({ min: -90, max: 90 })
+      .map((offset) => (getMinuteOfDay(transitionMs, timeZone) + offset + MINUTES_PER_DAY) % MINUTES_PER_DAY);
+    const boundary = fc.oneof(minuteArbitrary, nearbyMinute);
+    const windows = fc.array(fc.record({ startMinute: boundary, endMinute: boundary }), { maxLength: 3 });
+    const offsetMin = fc.oneof(fc.integer({ min: -90, max: 90 }), fc.integer({ min: -1440, max: 1439 }));
+    fc.assert(
+      fc.property(windows, offsetMin, (dailyWindows, offset) => {
+        const timeMs = transitionMs + offset * MINUTE_MS;
+        const periods = getWindowPeriods(dailyWindows, range, timeZone);
+        expect(periods.some(({ startMs, endMs }) => timeMs >= startMs && timeMs < endMs)).toBe(
+          isCovered(getMinuteOfDay(timeMs, timeZone), dailyWindows),
+        );
+      }),
+      { numRuns: 300 },
+    );
+  });
+
   it.each([
     ['2026-03-28T12:00:00Z', 15],
     ['2026-10-24T12:00:00Z', 17],

@@ -1,6 +1,6 @@
-import { DateTime } from 'luxon';
+import { DateTime, Info, type Zone } from 'luxon';
 
-import { MINUTES_PER_DAY, type TimeRange } from './time';
+import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY, type TimeRange } from './time';
 
 /** A wall-clock time as `HH:mm` in the controller's time zone. */
 export type TimeOfDay = string;
@@ -63,22 +63,36 @@ export function getCoveredMinutes(windows: TimeWindow[]): number {
   return mergeWindows(windows).reduce((total, window) => total + window.endMinute - window.startMinute, 0);
 }
 
-function getEpochMs(dayStart: DateTime, minuteOfDay: number): number {
-  if (minuteOfDay === MINUTES_PER_DAY) {
-    return dayStart.plus({ days: 1 }).startOf('day').toMillis();
+/** Returns the first time after `startMs` at which the UTC offset of `zone` changes, or `limitMs` if that is earlier. */
+function findOffsetChangeMs(zone: Zone, startMs: number, limitMs: number): number {
+  const offset = zone.offset(startMs);
+  let lowMs = zone.offset(limitMs) === offset ? limitMs : startMs;
+  let highMs = limitMs;
+  while (highMs - lowMs > 1) {
+    const middleMs = Math.floor((lowMs + highMs) / 2);
+    if (zone.offset(middleMs) === offset) {
+      lowMs = middleMs;
+    } else {
+      highMs = middleMs;
+    }
   }
-  return dayStart.set({ hour: Math.floor(minuteOfDay / 60), minute: minuteOfDay % 60 }).toMillis();
+  return highMs;
 }
 
 /** Returns the sorted, disjoint parts of `range` that `windows` cover on the wall clock of `timeZone`. */
 export function getWindowPeriods(windows: TimeWindow[], range: TimeRange, timeZone: string): TimeRange[] {
+  const zone = Info.normalizeZone(timeZone);
   const dailyWindows = mergeWindows(windows);
   const periods: TimeRange[] = [];
-  let dayStart = DateTime.fromMillis(range.startMs, { zone: timeZone }).startOf('day');
-  while (dayStart.toMillis() < range.endMs) {
+  // A segment has one date and one UTC offset, so it contains no skipped or repeated wall-clock time.
+  let segmentStartMs = range.startMs;
+  while (segmentStartMs < range.endMs) {
+    const offsetMs = zone.offset(segmentStartMs) * MINUTE_MS;
+    const midnightMs = Math.floor((segmentStartMs + offsetMs) / DAY_MS) * DAY_MS - offsetMs;
+    const segmentEndMs = findOffsetChangeMs(zone, segmentStartMs, Math.min(midnightMs + DAY_MS, range.endMs));
     for (const window of dailyWindows) {
-      const startMs = Math.max(getEpochMs(dayStart, window.startMinute), range.startMs);
-      const endMs = Math.min(getEpochMs(dayStart, window.endMinute), range.endMs);
+      const startMs = Math.max(midnightMs + window.startMinute * MINUTE_MS, segmentStartMs);
+      const endMs = Math.min(midnightMs + window.endMinute * MINUTE_MS, segmentEndMs);
       const previous = periods.at(-1);
       if (previous && startMs <= previous.endMs) {
         previous.endMs = Math.max(previous.endMs, endMs);
@@ -86,7 +100,7 @@ export function getWindowPeriods(windows: TimeWindow[], range: TimeRange, timeZo
         periods.push({ startMs, endMs });
       }
     }
-    dayStart = dayStart.plus({ days: 1 }).startOf('day');
+    segmentStartMs = segmentEndMs;
   }
   return periods;
 }
