@@ -1,5 +1,6 @@
 import { createCsv, type CsvCell } from '../csv';
 import { roundTo } from '../number';
+import { calculateCost } from './price';
 import type { ChannelUsage, EnergySummary } from './summary';
 import type { UsageEntry } from './usage';
 
@@ -14,7 +15,7 @@ function createRow(usage: ChannelUsage, entry: UsageEntry, energyPrice: number |
     usage.channel ? usage.label : `${usage.label} (removed)`,
     roundTo(runtimeMin, 2),
     kWh === null ? null : roundTo(kWh, DECIMAL_COUNT),
-    kWh === null || energyPrice === null ? null : roundTo(kWh * energyPrice, DECIMAL_COUNT),
+    kWh === null || energyPrice === null ? null : roundTo(calculateCost(kWh, energyPrice), DECIMAL_COUNT),
     source,
     assumption?.ratedWatts ?? null,
     assumption?.level ?? null,

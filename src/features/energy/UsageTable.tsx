@@ -18,7 +18,7 @@ interface UsageTableProps {
 }
 
 /** The margins of the screen and the card, and the room for a short label. */
-const RESERVED_WIDTH = 4 * spacing.lg + 76;
+const RESERVED_WIDTH = 4 * spacing.lg + 60;
 
 /** Shows the figures in columns, or one per line when the columns do not fit. */
 export function UsageTable({ title, rows, hasRuntime = false }: UsageTableProps): ReactElement {

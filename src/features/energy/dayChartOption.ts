@@ -3,6 +3,7 @@ import type { Formatter } from '../../domain/formatter';
 import type { IsoDate } from '../../domain/time';
 import type { ChartOption } from '../../ui/chart/echarts';
 import type { ChartTextStyle } from '../../ui/chart/useChartTextStyle';
+import { spacing } from '../../ui/theme';
 
 interface DayChartInput {
   days: DayUsage[];
@@ -23,7 +24,7 @@ export function createDayChartOption(input: DayChartInput): ChartOption {
   const isWeek = days.length <= WEEK_DAY_COUNT;
 
   return {
-    grid: { left: 0, right: 0, top: 0, bottom: 0, outerBoundsMode: 'same' },
+    grid: { left: 0, right: 0, top: spacing.xs, bottom: spacing.xs, outerBoundsMode: 'same' },
     xAxis: {
       type: 'category',
       data: days.map(({ date }) => formatter.formatIsoDate(date, isWeek ? { weekday: 'short' } : undefined)),

@@ -1,4 +1,5 @@
 import type { Assumption } from '../../domain/energy/estimate';
+import { calculateCost } from '../../domain/energy/price';
 import type { ChannelUsage } from '../../domain/energy/summary';
 import { hasEntries, isPartial, type Usage } from '../../domain/energy/usage';
 import { MISSING_VALUE, type Formatter } from '../../domain/formatter';
@@ -22,7 +23,7 @@ export function formatCost(
 ): string {
   return kWh === null || energyPrice === null
     ? MISSING_VALUE
-    : formatter.formatMoney(kWh * energyPrice, currency);
+    : formatter.formatMoney(calculateCost(kWh, energyPrice), currency);
 }
 
 /** Returns hours, with enough decimals that a pump's few minutes do not read as 0. */

@@ -11,6 +11,11 @@ import { Text } from '../../ui/Text';
 // Written by scripts/writeLicenses.ts.
 import licenses from './licenses.json';
 
+/** Inserts a zero-width space, so that a long scoped package name can wrap. */
+function allowBreakAfterScope(name: string): string {
+  return name.replace('/', '/\u200B');
+}
+
 export function LicensesScreen(_props: StaticScreenProps<undefined>): ReactElement {
   const navigation = useNavigation();
   const [openName, setOpenName] = useState<string | null>(null);
@@ -22,12 +27,16 @@ export function LicensesScreen(_props: StaticScreenProps<undefined>): ReactEleme
         {licenses.map(({ name, identifier }, index) => (
           <Fragment key={name}>
             {index > 0 && <Divider />}
-            <ListRow title={name} subtitle={identifier} onPress={() => setOpenName(name)} />
+            <ListRow
+              title={allowBreakAfterScope(name)}
+              subtitle={identifier}
+              onPress={() => setOpenName(name)}
+            />
           </Fragment>
         ))}
       </Card>
       {openLicense && (
-        <Sheet title={openLicense.name} onClose={() => setOpenName(null)}>
+        <Sheet title={allowBreakAfterScope(openLicense.name)} onClose={() => setOpenName(null)}>
           {openLicense.paragraphs.map((paragraph, index) => (
             <Text key={index} variant="caption">
               {paragraph}

@@ -62,6 +62,12 @@ describe('cost', () => {
     expect(screen.getByLabelText('Estimated cost: €0.01')).toBeOnTheScreen();
   });
 
+  it('rounds half a cent up', async () => {
+    await renderEnergy([createRecord({ kWh: 0.75 })]);
+
+    expect(getRowText('Light 1')).toContain('Cost €0.23');
+  });
+
   it('shows no cost without a price', async () => {
     await renderEnergy([createRecord()], { settings: {} });
 
