@@ -21,7 +21,9 @@ export function TotalCard({ summary, isLive }: { summary: EnergySummary; isLive:
   const { total, channels } = summary;
   const formatter = useFormatter();
   const settings = useSettings();
-  const costAlignment = useIsNarrowLayout() ? 'left' : 'right';
+  const isNarrow = useIsNarrowLayout();
+  const Figures = isNarrow ? Stack : Row;
+  const costAlignment = isNarrow ? 'left' : 'right';
   const [isPriceOpen, setIsPriceOpen] = useState(false);
   const valueColor = isLive ? 'text' : 'textMuted';
   const totalLabel = isPartial(total) && total.kWh !== null ? 'Total, at least' : 'Total';
@@ -30,7 +32,7 @@ export function TotalCard({ summary, isLive }: { summary: EnergySummary; isLive:
 
   return (
     <Card gap="sm">
-      <Row wrap justify="space-between" gap="sm">
+      <Figures wrap={!isNarrow} justify="space-between" gap="sm">
         <Stack accessible aria-label={`${totalLabel}: ${formatKWhWithUnit(total.kWh, formatter)}`}>
           <Text variant="caption" color="textMuted">
             {totalLabel}
@@ -61,7 +63,7 @@ export function TotalCard({ summary, isLive }: { summary: EnergySummary; isLive:
             </Text>
           </Touchable>
         )}
-      </Row>
+      </Figures>
       {estimateLabel !== null && <Tag label={estimateLabel} />}
       {total.kWh !== null && <ChannelChart channels={channels} isLive={isLive} />}
       <EnergyPriceSheet isOpen={isPriceOpen} onClose={() => setIsPriceOpen(false)} />

@@ -1,7 +1,7 @@
 import type { ChartOption } from '../../ui/chart/echarts';
 import type { ChartTextStyle } from '../../ui/chart/useChartTextStyle';
 
-export interface ChannelBar {
+interface ChannelBar {
   label: string;
   kWh: number | null;
   valueText: string;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Simulator } from '../../../dev/simulator/simulator';
+import { NativeChartSurface } from '../../../src/platform/native/NativeChartSurface';
 import { renderApp, type RenderOptions, type TestApp } from '../../support/renderApp';
 import { openTab } from '../../support/userActions';
 
@@ -17,7 +18,14 @@ export function getEnergyQueries({ requestLog }: Simulator): string[] {
 
 /** Opens the Energy tab, with a price of 0.30 by default. Without `body`, the simulator's own records are used. */
 export async function renderEnergy(body?: unknown, options: RenderOptions = {}): Promise<TestApp> {
-  const app = await renderApp({ settings: { energyPrice: 0.3 }, ...options });
+  const app = await renderApp({
+    settings: { energyPrice: 0.3 },
+    ...options,
+    beforeLaunch(launchingApp) {
+      launchingApp.services.ChartSurface = NativeChartSurface;
+      return options.beforeLaunch?.(launchingApp);
+    },
+  });
   if (body !== undefined) {
     serveEnergy(app.simulator, body);
   }
