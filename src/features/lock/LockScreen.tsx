@@ -1,8 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import { useEffect, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { usePlatformServices } from '../../platform/PlatformServicesContext';
@@ -10,43 +9,15 @@ import type { AppLock } from '../../state/lock/appLock';
 import { STORAGE_FAILURE_TOAST } from '../../state/storage/storageError';
 import { Button } from '../../ui/Button';
 import { HeroRings } from '../../ui/HeroRings';
-import { Screen } from '../../ui/Screen';
-import { Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
-import { useAnnouncement } from '../../ui/useAnnouncement';
+import { MessageScreen } from '../../ui/MessageScreen';
+
+const RINGS_SIZE = 240;
 
 const PROMPT_TEXTS = {
   initial: { message: 'Your controllers keep running.', buttonLabel: 'Unlock' },
   retry: { message: 'Use your face or fingerprint to unlock.', buttonLabel: 'Try again' },
   passcode: { message: 'You can also use this phone’s passcode.', buttonLabel: 'Use passcode' },
 };
-
-interface LockLayoutProps {
-  icon: LucideIcon;
-  title: string;
-  message: string;
-  button: ReactElement;
-}
-
-function LockLayout({ icon, title, message, button }: LockLayoutProps): ReactElement {
-  useAnnouncement(`${title}. ${message}`);
-  return (
-    <Screen footer={<Stack style={styles.inset}>{button}</Stack>}>
-      <Stack gap="xl" align="center" justify="center" style={[styles.inset, styles.content]}>
-        <HeroRings icon={icon} size={240} />
-        <Stack gap="sm" aria-live="polite" style={styles.text}>
-          <Text role="heading" variant="title" align="center">
-            {title}
-          </Text>
-          <Text color="textMuted" align="center">
-            {message}
-          </Text>
-        </Stack>
-      </Stack>
-    </Screen>
-  );
-}
 
 export function LockScreen({ appLock }: { appLock: AppLock }): ReactElement {
   const { toaster } = usePlatformServices();
@@ -61,31 +32,25 @@ export function LockScreen({ appLock }: { appLock: AppLock }): ReactElement {
     const disableLock = (): void =>
       void appLock.disableWithoutPasscode().catch(() => toaster.showToast(STORAGE_FAILURE_TOAST, 'error'));
     return (
-      <LockLayout
-        icon={LockKeyholeOpen}
+      <MessageScreen
+        illustration={<HeroRings icon={LockKeyholeOpen} size={RINGS_SIZE} />}
         title="App lock is off"
         message="This phone no longer has a passcode. Set one up, with your face or fingerprint, then turn the lock on again in Settings."
-        button={<Button label="Continue" onPress={disableLock} />}
-      />
+      >
+        <Button label="Continue" onPress={disableLock} />
+      </MessageScreen>
     );
   }
 
   const rejectionTexts = isPasscodeAllowed ? PROMPT_TEXTS.passcode : PROMPT_TEXTS.retry;
   const { message, buttonLabel } = verification === 'rejected' ? rejectionTexts : PROMPT_TEXTS.initial;
   return (
-    <LockLayout
-      icon={LockKeyhole}
+    <MessageScreen
+      illustration={<HeroRings icon={LockKeyhole} size={RINGS_SIZE} />}
       title="Your garden is locked"
       message={message}
-      button={
-        <Button label={buttonLabel} isLoading={isPrompting} onPress={() => void appLock.requestUnlock()} />
-      }
-    />
+    >
+      <Button label={buttonLabel} isLoading={isPrompting} onPress={() => void appLock.requestUnlock()} />
+    </MessageScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  inset: { paddingHorizontal: spacing.sm },
-  content: { flexGrow: 1 },
-  text: { width: '100%', maxWidth: 320 },
-});
