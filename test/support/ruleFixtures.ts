@@ -1,3 +1,4 @@
+import { HUMIDITY_RULE } from '../../dev/simulator/testFixture';
 import type { WireRule } from '../../dev/simulator/wireFormat';
 import { Formatter } from '../../src/domain/formatter';
 import type { Rule } from '../../src/domain/rule';
@@ -18,30 +19,13 @@ export const EQUIPMENT: Equipment = {
   ],
 };
 
-export function createRule(overrides: Partial<Rule> = {}): Rule {
-  return {
-    id: 'vent',
-    name: 'Vent',
-    enabled: true,
-    sensorId: 'humidity',
-    operator: '>',
-    threshold: 70,
-    holdSec: 0,
-    channelId: 'fan1',
-    action: 'On',
-    level: null,
-    durationMin: null,
-    cooldownMin: 0,
-    activeFrom: null,
-    activeTo: null,
-    lastTriggeredAtMs: null,
-    ...overrides,
-  };
+export function createWireRule(overrides: Partial<WireRule> = {}): WireRule {
+  return { ...HUMIDITY_RULE, ...overrides };
 }
 
-export function createWireRule(overrides: Partial<WireRule> = {}): WireRule {
-  const { lastTriggeredAtMs, ...rule } = createRule();
-  return { ...rule, lastTriggeredAt: null, ...overrides };
+export function createRule(overrides: Partial<Rule> = {}): Rule {
+  const { lastTriggeredAt, ...rule } = HUMIDITY_RULE;
+  return { ...rule, lastTriggeredAtMs: null, ...overrides };
 }
 
 export function createFormatter(temperatureUnit: TemperatureUnit = 'C', locale = 'en-GB') {

@@ -1,4 +1,5 @@
 import type { History } from '../history/history';
+import { mergeRanges } from '../history/timeRanges';
 import type { RuleDraft } from '../rule';
 import { createRuleState, evaluateRule, type EvaluatedRule } from '../ruleEvaluation';
 import { SECOND_MS, type TimeRange } from '../time';
@@ -9,7 +10,7 @@ import { getActiveWindow } from './activeHours';
 const REPLAY_STEP_MS = 10 * SECOND_MS;
 
 /** `threshold` is in the unit of the history. */
-export type BacktestRule = EvaluatedRule & Pick<RuleDraft, 'activeFrom' | 'activeTo'>;
+type BacktestRule = EvaluatedRule & Pick<RuleDraft, 'activeFrom' | 'activeTo'>;
 
 /**
  * Returns the runs that `rule` would have had, in time order and cut off at the end of the history.
@@ -57,16 +58,8 @@ export function getTotalDurationMs(ranges: TimeRange[]): number {
   return ranges.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
 }
 
-/** Joins consecutive `runs` that are less than `minSeparationMs` apart. */
-export function mergeCloseRuns(runs: TimeRange[], minSeparationMs: number): TimeRange[] {
-  const mergedRuns: TimeRange[] = [];
-  for (const run of runs) {
-    const previous = mergedRuns.at(-1);
-    if (previous && run.startMs - previous.endMs < minSeparationMs) {
-      previous.endMs = run.endMs;
-    } else {
-      mergedRuns.push({ ...run });
-    }
-  }
-  return mergedRuns;
+/** Joins the `runs` that are at most `separationMs` apart. */
+export function mergeCloseRuns(runs: TimeRange[], separationMs: number): TimeRange[] {
+  const extendedRuns = runs.map(({ startMs, endMs }) => ({ startMs, endMs: endMs + separationMs }));
+  return mergeRanges(extendedRuns).map(({ startMs, endMs }) => ({ startMs, endMs: endMs - separationMs }));
 }

@@ -14,11 +14,7 @@ const OPERATOR_WORDS: Record<RuleOperator, string> = {
   '<=': 'at most',
 };
 
-export function formatThreshold(
-  threshold: number,
-  sensor: RuleSensor | undefined,
-  formatter: Formatter,
-): string {
+function formatThreshold(threshold: number, sensor: RuleSensor | undefined, formatter: Formatter): string {
   const value = toDisplayThreshold(threshold, sensor, formatter.options.temperatureUnit);
   const unit = sensor ? formatter.formatUnit(sensor) : '';
   return `${formatter.formatNumber(value, THRESHOLD_DECIMAL_COUNT, 0)} ${unit}`.trim();

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MINUTE_MS } from '../../domain/time';
 import { useSession } from '../../state/ControllerScope';
@@ -14,27 +14,19 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListScreen } from '../../ui/ListScreen';
 import { Screen } from '../../ui/Screen';
-import { Stack } from '../../ui/Stack';
 import { spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { NewRuleSheet } from './NewRuleSheet';
 import { RuleCard } from './RuleCard';
 import { useEquipment } from './useEquipment';
-
-/** Takes no space while `children` render nothing: the margin cancels the gap below the empty header. */
-function ListHeader({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Stack gap="md" style={{ marginTop: -spacing.md }}>
-      <View />
-      {children}
-    </Stack>
-  );
-}
 
 export function RuleList({ notice }: { notice: ReactNode }): ReactElement {
   const session = useSession();
   const canRequest = useCanRequest();
   const equipment = useEquipment();
   const nowMs = useNow(MINUTE_MS);
+  // With large text, a fixed footer would leave little room for the list.
+  const isNarrow = useIsNarrowLayout();
   const isFocused = useIsFocused();
   // Until a poll has succeeded, every sensor would appear to be missing.
   const hasEquipment = useLiveState(({ lastSeenAtMs }) => lastSeenAtMs !== null);
@@ -44,6 +36,7 @@ export function RuleList({ notice }: { notice: ReactNode }): ReactElement {
   const newRuleAction = { label: 'New rule', onPress: () => setIsSheetOpen(true) };
 
   const layout = { isInsideTabs: true, onRefresh: () => (canRequest ? query.refetch() : session.refresh()) };
+  const newRuleButton = <Button icon={Plus} {...newRuleAction} />;
   const status = (
     <>
       {notice}
@@ -60,8 +53,15 @@ export function RuleList({ notice }: { notice: ReactNode }): ReactElement {
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <RuleCard rule={item} equipment={equipment} nowMs={nowMs} />}
           windowSize={7}
-          ListHeaderComponent={<ListHeader>{status}</ListHeader>}
-          footer={<Button icon={Plus} {...newRuleAction} />}
+          ListHeaderComponent={
+            <>
+              <View />
+              {status}
+              {isNarrow && newRuleButton}
+            </>
+          }
+          ListHeaderComponentStyle={styles.header}
+          footer={!isNarrow && newRuleButton}
         />
       ) : (
         <Screen {...layout}>
@@ -85,3 +85,8 @@ export function RuleList({ notice }: { notice: ReactNode }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The margin cancels the gap after the header's leading empty view, so a header without notices takes no space.
+  header: { gap: spacing.md, marginTop: -spacing.md },
+});

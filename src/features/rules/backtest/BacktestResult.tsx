@@ -87,6 +87,8 @@ export const BacktestResult = memo(function BacktestResult({
 
   const title = describeRunCount(runs.length);
   const formatTimestamp = (timeMs: number): string => formatter.formatTimestamp(timeMs, range.endMs);
+  const formatEdge = (timeMs: number): string =>
+    `${formatter.formatDate(timeMs)}, ${formatter.formatTime(timeMs)}`;
   return (
     <Stack gap="xs">
       <Row wrap justify="space-between" gap="xs">
@@ -105,10 +107,10 @@ export const BacktestResult = memo(function BacktestResult({
       />
       <Row justify="space-between" gap="md">
         <Text variant="caption" color="textMuted">
-          {formatTimestamp(range.startMs)}
+          {formatEdge(range.startMs)}
         </Text>
         <Text variant="caption" color="textMuted" align="right">
-          {formatTimestamp(range.endMs)}
+          {formatEdge(range.endMs)}
         </Text>
       </Row>
       {gaps.length > 0 && (

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import type { RuleAction } from '../../../domain/rule';
 import { findRuleChannel } from '../../../domain/rules/equipment';
 import { Card } from '../../../ui/Card';
 import { FieldRow } from '../../../ui/FieldRow';
 import { FormNumberField } from '../../../ui/FormNumberField';
 import { FormSelectField } from '../../../ui/FormSelectField';
+import type { Option } from '../../../ui/OptionSheet';
 import { Text } from '../../../ui/Text';
 import type { RuleFormProps } from '../useDraftRule';
 
-const ACTION_OPTIONS = [
+const ACTION_OPTIONS: Option<RuleAction>[] = [
   { value: 'On', label: 'Turn on' },
   { value: 'Off', label: 'Turn off' },
   { value: 'SetLevel', label: 'Set level', description: 'For dimmable lights and fans.' },

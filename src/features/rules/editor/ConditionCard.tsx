@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
+import type { RuleOperator } from '../../../domain/rule';
 import { findRuleSensor } from '../../../domain/rules/equipment';
 import { getThresholdTextForSensor } from '../../../domain/rules/ruleForm';
 import { getThresholdLimits } from '../../../domain/rules/threshold';
@@ -8,10 +9,11 @@ import { Card } from '../../../ui/Card';
 import { FieldRow } from '../../../ui/FieldRow';
 import { FormNumberField } from '../../../ui/FormNumberField';
 import { FormSelectField } from '../../../ui/FormSelectField';
+import type { Option } from '../../../ui/OptionSheet';
 import { SelectField } from '../../../ui/SelectField';
 import type { RuleFormProps } from '../useDraftRule';
 
-const OPERATOR_OPTIONS = [
+const OPERATOR_OPTIONS: Option<RuleOperator>[] = [
   { value: '>', label: 'Above' },
   { value: '>=', label: 'At least' },
   { value: '<', label: 'Below' },
