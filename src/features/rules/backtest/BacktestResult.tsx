@@ -54,7 +54,7 @@ function LatestRuns({ runs, formatTimestamp }: LatestRunsProps): ReactElement {
         .slice(-LISTED_RUN_COUNT)
         .reverse()
         .map((run) => (
-          <Row key={run.startMs} accessible justify="space-between" gap="md">
+          <Row key={run.startMs} accessible wrap justify="space-between" style={{ columnGap: spacing.md }}>
             <Text variant="caption">{formatTimestamp(run.startMs)}</Text>
             <Text variant="caption" color="textMuted">
               {formatTotalDuration([run])}
