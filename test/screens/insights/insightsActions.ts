@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime } from '../../support/advanceTime';
+import { renderApp, type RenderOptions, type TestApp } from '../../support/renderApp';
+import { pressButton, pressElement } from '../../support/userActions';
+
+export const NOW_MS = Date.parse('2026-05-20T14:02:00Z');
+
+export function getSummaryText(): string {
+  const summary = screen.getByRole('button', { name: /Open Insights/ });
+  return summary.props.accessibilityLabel.replace('. Open Insights', '');
+}
+
+export async function selectPeriod(label: string): Promise<void> {
+  await pressElement('tab', label);
+  await advanceTime();
+}
+
+export async function openInsights(): Promise<void> {
+  await pressButton(/Open Insights/);
+  await advanceTime();
+}
+
+/** Starts the app and waits for the summary. */
+export async function renderDashboard(options?: RenderOptions): Promise<TestApp> {
+  const app = await renderApp(options);
+  await advanceTime();
+  return app;
+}
+
+export async function renderInsights(options?: RenderOptions): Promise<TestApp> {
+  const app = await renderDashboard(options);
+  await openInsights();
+  return app;
+}
+
+/** Keeps the app in the background for `durationMs`. */
+export async function leaveApp(app: TestApp, durationMs: number): Promise<void> {
+  await app.enterBackground();
+  await advanceTime(durationMs, durationMs);
+  await app.enterForeground();
+  await advanceTime();
+}
+
+export function failRequests({ simulator }: TestApp, urlPart: string): void {
+  simulator.faults.setInterceptor(({ url }, respond) =>
+    url.includes(urlPart) ? new Response('', { status: 500 }) : respond(),
+  );
+}
