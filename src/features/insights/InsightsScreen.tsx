@@ -28,7 +28,7 @@ import { ReportSection } from './ReportSection';
 import { VpdCard } from './VpdCard';
 
 const PERIOD_LABELS: Record<ReportPeriod, string> = {
-  sinceVisit: 'Since last visit',
+  sinceVisit: 'Since visit',
   day: '24 h',
   week: '7 d',
 };

@@ -30,6 +30,9 @@ function LightIntegrals({ label, history }: { label: string; history: ReadingHis
     () => calculateLightIntegrals(history, timeZone),
     [history, timeZone],
   );
+  if (history.values.length === 0) {
+    return <Text color="textMuted">{label} has no readings to add up.</Text>;
+  }
   return (
     <>
       <Stack accessible>

@@ -48,7 +48,10 @@ function getAdvice(
     return { text: `Not live. The last readings were ${airText}.`, advisedHumidity: null };
   }
   if (!vpdRange) {
-    return { text: `Now ${airText}. A profile’s range would show as a band.`, advisedHumidity: null };
+    return {
+      text: `Now ${airText}. Without a profile, there is no range to aim for.`,
+      advisedHumidity: null,
+    };
   }
   const humidityRange = getHumidityRange(temperatureC, vpdRange);
   if (!humidityRange) {
@@ -146,6 +149,9 @@ export function VpdCard(): ReactNode {
       ) : (
         <VpdChart temperatureC={temperatureC} humidity={humidityPercent} isLive={isLive} />
       )}
+      <Text variant="caption" color="textMuted">
+        Calculated from {temperature.label} and {humidity.label}.
+      </Text>
       <Divider />
       <LeafOffsetRow />
     </Card>

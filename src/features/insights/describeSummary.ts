@@ -1,6 +1,7 @@
 import { getVerdict, type Report } from '../../domain/insights/report';
 import { getTotalPercent } from '../../domain/insights/scores';
 import { describePeriod, describeScoredPeriod, type ReportContext } from './describeReport';
+import { describeDay } from './describeTime';
 import { EVENT_APPEARANCE } from './eventAppearance';
 
 export interface SummaryText {
@@ -10,12 +11,16 @@ export interface SummaryText {
 }
 
 export function describeSummary(report: Report, context: ReportContext): SummaryText {
-  const period = describePeriod(report, context);
+  // The summary has one line, and its absence is over a day long, so it omits the time of day.
+  const period =
+    context.isCurrent && context.period === 'sinceVisit'
+      ? `since ${describeDay(report.range.startMs, context)}`
+      : describePeriod(report, context);
   const [worstGroup, ...otherGroups] = report.groups;
   if (worstGroup) {
     return {
       headline: EVENT_APPEARANCE[worstGroup.events[0].kind].title,
-      detail: otherGroups.length > 0 ? `and ${otherGroups.length} more ${period}` : period,
+      detail: otherGroups.length > 0 ? `+${otherGroups.length} more ${period}` : period,
     };
   }
   if (report.missingRanges.length > 0) {
@@ -28,7 +33,9 @@ export function describeSummary(report: Report, context: ReportContext): Summary
         detail: describeScoredPeriod(report, context).replace(/^in /, 'of '),
       };
     case 'notScored':
-      return { headline: 'Insights', detail: 'without targets to compare yet' };
+      return report.profileName === null
+        ? { headline: 'No targets', detail: 'to compare the history with' }
+        : { headline: 'Too early', detail: 'to judge the new targets' };
     case 'noReadings':
       return { headline: 'No readings', detail: period };
     default:

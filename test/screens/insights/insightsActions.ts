@@ -6,6 +6,16 @@ import { pressButton, pressElement } from '../../support/userActions';
 
 export const NOW_MS = Date.parse('2026-05-20T14:02:00Z');
 
+/** Each of a load's requests takes a few milliseconds of fake time. */
+function waitForHistory(): Promise<void> {
+  return advanceTime(500, 250);
+}
+
+export async function retryDownload(buttonName: string): Promise<void> {
+  await pressButton(buttonName);
+  await waitForHistory();
+}
+
 export function getSummaryText(): string {
   const summary = screen.getByRole('button', { name: /Open Insights/ });
   return summary.props.accessibilityLabel.replace('. Open Insights', '');
@@ -13,18 +23,18 @@ export function getSummaryText(): string {
 
 export async function selectPeriod(label: string): Promise<void> {
   await pressElement('tab', label);
-  await advanceTime();
+  await waitForHistory();
 }
 
 export async function openInsights(): Promise<void> {
   await pressButton(/Open Insights/);
-  await advanceTime();
+  await waitForHistory();
 }
 
 /** Starts the app and waits for the summary. */
 export async function renderDashboard(options?: RenderOptions): Promise<TestApp> {
   const app = await renderApp(options);
-  await advanceTime();
+  await waitForHistory();
   return app;
 }
 
@@ -39,7 +49,7 @@ export async function leaveApp(app: TestApp, durationMs: number): Promise<void> 
   await app.enterBackground();
   await advanceTime(durationMs, durationMs);
   await app.enterForeground();
-  await advanceTime();
+  await waitForHistory();
 }
 
 export function failRequests({ simulator }: TestApp, urlPart: string): void {

@@ -4,7 +4,7 @@ import { MAIN_TENT } from '../../../dev/simulator/definitions';
 import { HOUR_MS } from '../../../src/domain/time';
 import { advanceTime } from '../../support/advanceTime';
 import { pressButton } from '../../support/userActions';
-import { failRequests, leaveApp, renderInsights, selectPeriod } from './insightsActions';
+import { failRequests, leaveApp, renderInsights, retryDownload, selectPeriod } from './insightsActions';
 
 describe('Insights states', () => {
   it('shows progress while loading', async () => {
@@ -52,7 +52,7 @@ describe('Insights states', () => {
     await selectPeriod('7 d');
     simulator.faults.setInterceptor(null);
 
-    await pressButton('Try again');
+    await retryDownload('Try again');
 
     expect(screen.getByText('All clear')).toBeOnTheScreen();
   });

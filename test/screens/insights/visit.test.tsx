@@ -13,17 +13,17 @@ import {
 
 const MORNING_VISIT = { savedController: { lastVisitAtMs: NOW_MS - 6 * HOUR_MS } };
 
-async function getVisitVerdict(): Promise<string> {
+async function openVisitVerdict() {
   await openInsights();
-  await selectPeriod('Since last visit');
-  return [screen.getByText(/^Nothing went wrong/).props.children.props.children].flat().join('');
+  await selectPeriod('Since visit');
+  return screen.getByText(/^Nothing went wrong/);
 }
 
 describe('since the last visit', () => {
   it('is not offered during the first visit', async () => {
     await renderInsights();
 
-    expect(screen.queryByRole('tab', { name: 'Since last visit' })).toBeNull();
+    expect(screen.queryByRole('tab', { name: 'Since visit' })).toBeNull();
   });
 
   it('starts where the previous visit ended', async () => {
@@ -31,7 +31,7 @@ describe('since the last visit', () => {
 
     await leaveApp(app, 4 * HOUR_MS);
 
-    expect(await getVisitVerdict()).toContain('since today 14:02');
+    expect(await openVisitVerdict()).toHaveTextContent(/since today 14:02/);
   });
 
   it('survives a brief trip to another app', async () => {
@@ -39,7 +39,7 @@ describe('since the last visit', () => {
 
     await leaveApp(app, 10 * MINUTE_MS);
 
-    expect(await getVisitVerdict()).toContain('since today 08:02');
+    expect(await openVisitVerdict()).toHaveTextContent(/since today 08:02/);
   });
 
   it('survives a quick relaunch', async () => {
@@ -47,8 +47,9 @@ describe('since the last visit', () => {
     await app.enterBackground();
 
     await app.relaunch();
+    await advanceTime(1000);
 
-    expect(await getVisitVerdict()).toContain('since today 08:02');
+    expect(await openVisitVerdict()).toHaveTextContent(/since today 08:02/);
   });
 
   it('stays the same during a long visit', async () => {
@@ -58,13 +59,13 @@ describe('since the last visit', () => {
       await leaveApp(app, 20 * MINUTE_MS);
     }
 
-    expect(await getVisitVerdict()).toContain('since today 08:02');
+    expect(await openVisitVerdict()).toHaveTextContent(/since today 08:02/);
   });
 
   it('covers at most 7 days', async () => {
     await renderDashboard({ savedController: { lastVisitAtMs: NOW_MS - 30 * DAY_MS } });
 
-    expect(await getVisitVerdict()).toContain('in the last 7 days');
+    expect(await openVisitVerdict()).toHaveTextContent(/in the last 7 days/);
   });
 
   it('includes a power cut that began as the grower left', async () => {
@@ -73,7 +74,7 @@ describe('since the last visit', () => {
     await leaveApp(app, 4 * HOUR_MS);
 
     await openInsights();
-    await selectPeriod('Since last visit');
+    await selectPeriod('Since visit');
 
     expect(screen.getByText('Possible power cut')).toBeOnTheScreen();
   });

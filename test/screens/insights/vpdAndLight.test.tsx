@@ -1,16 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAIN_TENT } from '../../../dev/simulator/definitions';
+import { NativeChartSurface } from '../../../src/platform/native/NativeChartSurface';
 import { advanceTime } from '../../support/advanceTime';
 import { drawChart, getChartLabels } from '../../support/charts';
 import type { RenderOptions } from '../../support/renderApp';
 import { enterText, pressButton } from '../../support/userActions';
-import { failRequests, renderInsights } from './insightsActions';
+import { failRequests, renderInsights, retryDownload } from './insightsActions';
 
 function renderAir(temperatureC: number | null, humidity: number, options?: RenderOptions) {
   return renderInsights({
     ...options,
-    beforeLaunch({ simulator }) {
+    beforeLaunch({ simulator, services }) {
+      services.ChartSurface = NativeChartSurface;
       simulator.faults.forceSensorValue('temperature', temperatureC);
       simulator.faults.forceSensorValue('humidity', humidity);
     },
@@ -122,7 +124,7 @@ describe('daily light integral', () => {
     expect(screen.getByRole('img', { name: /Saturday no readings/ })).toBeOnTheScreen();
     simulator.faults.setInterceptor(null);
 
-    await pressButton('Load missing days');
+    await retryDownload('Load missing days');
 
     expect(screen.getByRole('img', { name: /Saturday 2\d\.\d\./ })).toBeOnTheScreen();
   });

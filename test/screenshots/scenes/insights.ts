@@ -45,12 +45,12 @@ const insightsScenes: Scene[] = [
     name: 'insights-summary-events',
     controllerOverrides: [{ lastVisitAtMs: START_MS - 3 * DAY_MS }],
     prepareSimulators: plantEventfulWeek,
-    prepareScreen: ({ page }) => page.getByText(/and 3 more/).waitFor(),
+    prepareScreen: ({ page }) => page.getByText(/\+3 more/).waitFor(),
   },
   {
     name: 'insights-all-clear',
     controllerOverrides: [{ lastVisitAtMs: START_MS - 15 * HOUR_MS, leafOffsetC: -2 }],
-    prepareScreen: showText('All clear', 'Since last visit'),
+    prepareScreen: showText('All clear', 'Since visit'),
   },
   {
     name: 'insights-events',
