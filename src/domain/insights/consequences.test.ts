@@ -63,6 +63,21 @@ describe('consequences', () => {
     expect(listEventKinds(report)).toEqual(['vpdHigh', 'tooWarm']);
   });
 
+  it('counts explained events in a group that exists anyway', () => {
+    const { groups } = analyzeDay(
+      recordDay('Temperature', [['14:00', '15:00', 32]]),
+      recordDay('Humidity', [
+        ['08:00', '09:00', 50],
+        ['14:00', '15:00', 31],
+      ]),
+    );
+
+    expect(groups.find(({ events }) => events[0].kind === 'tooDry')?.events).toMatchObject([
+      { peak: { value: 31 } },
+      { peak: { value: 50 } },
+    ]);
+  });
+
   it('keeps an ongoing consequence whose cause has ended', () => {
     const report = analyzeDay(
       recordDay('Temperature', [['23:00', '23:40', 30]]),

@@ -27,32 +27,41 @@ function getInfluenceRange({ kind, startMs, endMs }: ReportEvent): TimeRange {
   return { startMs: kind === 'powerCut' ? startMs : startMs - LEAD_MS, endMs: endMs + RECOVERY_MS };
 }
 
-/** Returns the first of `candidates` that overlaps `event`, if together they explain most of it. */
-function findCause(event: ReportEvent, candidates: ReportEvent[]): ReportEvent | undefined {
-  const causes = candidates.filter(
-    (cause) =>
-      measureOverlapMs(event, [getInfluenceRange(cause)]) > 0 &&
-      // A problem that outlasts its cause needs attention now.
-      (cause.isOngoing || !event.isOngoing),
-  );
-  const explainedMs = measureOverlapMs(event, mergeRanges(causes.map(getInfluenceRange)));
-  return explainedMs >= MIN_EXPLAINED_SHARE * getDurationMs(event) ? causes[0] : undefined;
+/** Returns a function that finds the first candidate overlapping an event, if together they explain most of it. */
+function createCauseFinder(candidates: ReportEvent[]): (event: ReportEvent) => ReportEvent | undefined {
+  const influences = candidates.map((cause) => ({ cause, ...getInfluenceRange(cause) }));
+  const influenceRanges = mergeRanges(influences);
+  return (event) =>
+    measureOverlapMs(event, influenceRanges) >= MIN_EXPLAINED_SHARE * getDurationMs(event)
+      ? influences.find(({ startMs, endMs }) => startMs < event.endMs && endMs > event.startMs)?.cause
+      : undefined;
 }
 
-/** Moves each event that another one explains into the `consequences` of that one. */
+/**
+ * Adds each event that another one explains to the `consequences` of that one. It is also kept as an event
+ * when its reading has an unexplained event of the same kind, so that their count and worst value are complete.
+ */
 export function mergeConsequences(events: ReportEvent[]): ReportEvent[] {
-  const remainingEvents = new Set(events.map((event) => ({ ...event })));
+  let remainingEvents = events.map<ReportEvent>((event) => ({ ...event, consequences: [] }));
   const listEvents = (kind: EventKind): ReportEvent[] =>
-    [...remainingEvents].filter((event) => event.kind === kind);
+    remainingEvents.filter((event) => event.kind === kind);
   for (const [kind, causeKinds] of CAUSES) {
     const candidates = causeKinds.flatMap(listEvents);
+    const findCause = createCauseFinder(candidates);
+    // A problem that outlasts its cause needs attention now.
+    const findOngoingCause = createCauseFinder(candidates.filter(({ isOngoing }) => isOngoing));
+    const unexplainedReadingIds = new Set<string>();
     for (const event of listEvents(kind)) {
-      const cause = findCause(event, candidates);
+      const cause = event.isOngoing ? findOngoingCause(event) : findCause(event);
       if (cause) {
-        cause.consequences = [...cause.consequences, event, ...event.consequences];
-        remainingEvents.delete(event);
+        cause.consequences.push(event, ...event.consequences);
+      } else {
+        unexplainedReadingIds.add(event.reading.id);
       }
     }
+    remainingEvents = remainingEvents.filter(
+      (event) => event.kind !== kind || unexplainedReadingIds.has(event.reading.id),
+    );
   }
-  return [...remainingEvents];
+  return remainingEvents;
 }

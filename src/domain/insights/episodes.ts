@@ -19,7 +19,7 @@ export interface LimitPeriod extends TimeRange {
 /** A stretch of time that a reading spent beyond a limit. */
 export interface Episode extends TimeRange {
   peak: Peak;
-  /** The distance of the peak from its limit. */
+  /** The greatest distance from the limit. */
   excess: number;
   /** Excludes the brief returns. */
   beyondLimitMs: number;
@@ -61,10 +61,10 @@ export function findEpisodes(
         const peak = { timeMs, value };
         episode = { startMs: timeMs, endMs: timeMs, peak, excess, beyondLimitMs: 0, isOngoing: false };
         episodes.push(episode);
-      } else if (excess > episode.excess) {
+      } else if (sign * value > sign * episode.peak.value) {
         episode.peak = { timeMs, value };
-        episode.excess = excess;
       }
+      episode.excess = excess > episode.excess ? excess : episode.excess;
       episode.endMs = Math.min(timeMs + (durationsMs[index] ?? 0), range.endMs);
       episode.beyondLimitMs += episode.endMs - timeMs;
       episode.isOngoing = index === values.length - 1 && !endsInGap;

@@ -18,6 +18,16 @@ export type EventKind =
   | 'condensation'
   | 'powerCut';
 
+/** Kinds whose peak is the lowest value. */
+export const LOW_KINDS: ReadonlySet<EventKind> = new Set([
+  'tooCold',
+  'tooDry',
+  'vpdLow',
+  'co2Low',
+  'soilDry',
+  'condensation',
+]);
+
 export interface RecordedReading {
   reading: Reading;
   /** `missingRanges` are the parts that could not be downloaded. `gaps` includes them. */

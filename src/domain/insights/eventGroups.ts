@@ -1,4 +1,4 @@
-import { calculateSeverity, type ReportEvent } from './event';
+import { calculateSeverity, LOW_KINDS, type ReportEvent } from './event';
 import { getDurationMs } from './rangeOverlap';
 
 /** The events of one kind and one reading. */
@@ -8,15 +8,17 @@ export interface EventGroup {
   events: [ReportEvent, ...ReportEvent[]];
 }
 
-/** The furthest from the range first. Events without a range have equal intensities, so the longest is first. */
+/** The most extreme peak first, and of equal or absent peaks the longest. */
 function compareEvents(a: ReportEvent, b: ReportEvent): number {
-  return b.intensity - a.intensity || getDurationMs(b) - getDurationMs(a);
+  const peakDifference = (b.peak?.value ?? 0) - (a.peak?.value ?? 0);
+  return (LOW_KINDS.has(a.kind) ? -peakDifference : peakDifference) || getDurationMs(b) - getDurationMs(a);
 }
 
 /** Returns the groups, the one with the most severe event first. */
 export function groupEvents(events: ReportEvent[]): EventGroup[] {
   const groupsById = new Map<string, EventGroup>();
-  for (const event of [...events].sort((a, b) => calculateSeverity(b) - calculateSeverity(a))) {
+  const ratedEvents = events.map((event) => ({ event, severity: calculateSeverity(event) }));
+  for (const { event } of ratedEvents.sort((a, b) => b.severity - a.severity)) {
     const id = `${event.kind}:${event.reading.id}`;
     const group = groupsById.get(id);
     if (group) {

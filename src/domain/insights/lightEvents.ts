@@ -36,7 +36,8 @@ export function findLightEvents(
         startMs: startMs + MARGIN_AFTER_SWITCH_MS,
         endMs: endMs - MARGIN_BEFORE_SWITCH_MS,
         limit,
-      }));
+      }))
+      .filter(({ startMs, endMs }) => startMs < endMs);
   const leaks = findEpisodes(history, getLimitPeriods(false), {
     range,
     side: 'above',

@@ -4,22 +4,37 @@ export function getDurationMs({ startMs, endMs }: TimeRange): number {
   return endMs - startMs;
 }
 
-/** Returns how much of `range` the disjoint `ranges` cover. */
-export function measureOverlapMs(range: TimeRange, ranges: TimeRange[]): number {
-  return ranges.reduce(
-    (totalMs, { startMs, endMs }) =>
-      totalMs + Math.max(0, Math.min(endMs, range.endMs) - Math.max(startMs, range.startMs)),
-    0,
-  );
+/** Returns the index of the first range that `isReached` accepts. It must accept every later one too. */
+function findFirstIndex(ranges: TimeRange[], isReached: (range: TimeRange) => boolean): number {
+  let low = 0;
+  let high = ranges.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    const range = ranges[middle];
+    if (range && isReached(range)) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
+  }
+  return low;
 }
 
-/** Restricts each of `ranges` to `bounds`, and drops those outside. */
+/** Restricts the sorted, disjoint `ranges` to `bounds`, and drops those outside. */
 export function clipRanges<Range extends TimeRange>(ranges: Range[], bounds: TimeRange): Range[] {
   return ranges
-    .filter(({ startMs, endMs }) => startMs < bounds.endMs && endMs > bounds.startMs)
+    .slice(
+      findFirstIndex(ranges, ({ endMs }) => endMs > bounds.startMs),
+      findFirstIndex(ranges, ({ startMs }) => startMs >= bounds.endMs),
+    )
     .map((range) => ({
       ...range,
       startMs: Math.max(range.startMs, bounds.startMs),
       endMs: Math.min(range.endMs, bounds.endMs),
     }));
+}
+
+/** Returns how much of `range` the sorted, disjoint `ranges` cover. */
+export function measureOverlapMs(range: TimeRange, ranges: TimeRange[]): number {
+  return clipRanges(ranges, range).reduce((totalMs, overlap) => totalMs + getDurationMs(overlap), 0);
 }

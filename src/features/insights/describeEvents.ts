@@ -1,5 +1,5 @@
 import type { Formatter } from '../../domain/formatter';
-import type { ReportEvent } from '../../domain/insights/event';
+import { LOW_KINDS, type ReportEvent } from '../../domain/insights/event';
 import { groupEvents, type EventGroup } from '../../domain/insights/eventGroups';
 import { getDurationMs } from '../../domain/insights/rangeOverlap';
 import { convertDifferenceFromCelsius } from '../../domain/temperature';
@@ -13,8 +13,6 @@ import {
   type TextContext,
 } from './describeTime';
 import { EVENT_APPEARANCE } from './eventAppearance';
-
-const LOW_KINDS = new Set(['tooCold', 'tooDry', 'vpdLow', 'co2Low', 'soilDry']);
 
 export function formatTemperatureDifference(differenceC: number, formatter: Formatter): string {
   const { temperatureUnit } = formatter.options;
@@ -74,9 +72,7 @@ function describeRepeatedEvents({ events }: EventGroup, context: TextContext): s
   const [worst] = events;
   const totalMs = events.reduce((sumMs, event) => sumMs + getDurationMs(event), 0);
   const peak = describePeak(worst, context.formatter);
-  // Events without a target range are ordered by duration, so their first has no extreme value.
-  const isWorstPeak = peak !== null && worst.kind !== 'lightLeak' && worst.kind !== 'condensation';
-  const worstText = isWorstPeak
+  const worstText = peak
     ? `Worst ${describeDay(getPeakTimeMs(worst), context)}, ${peak}`
     : `Longest ${describeDay(worst.startMs, context)}, ${describeDuration(getDurationMs(worst))}`;
   return [worstText, `${describeDuration(totalMs)} in total`];

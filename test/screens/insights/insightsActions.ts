@@ -6,9 +6,18 @@ import { pressButton, pressElement } from '../../support/userActions';
 
 export const NOW_MS = Date.parse('2026-05-20T14:02:00Z');
 
-/** Each of a load's requests takes a few milliseconds of fake time. */
-function waitForHistory(): Promise<void> {
-  return advanceTime(500, 250);
+const MAX_WAIT_ROUND_COUNT = 20;
+
+/** A load sends about one request per clock step. Returns after at most 1.2 s, for a delayed load. */
+async function waitForHistory(): Promise<void> {
+  let roundCount = 0;
+  do {
+    await advanceTime(50, 1);
+    roundCount += 1;
+  } while (
+    roundCount < MAX_WAIT_ROUND_COUNT &&
+    screen.queryAllByLabelText(/^Loading|are loading/).length > 0
+  );
 }
 
 export async function retryDownload(buttonName: string): Promise<void> {

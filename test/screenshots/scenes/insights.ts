@@ -4,6 +4,7 @@ import { MAIN_TENT, SEEDLING_SHELF } from '../../../dev/simulator/definitions';
 import { SCENARIO_NAMES } from '../../../dev/simulator/scenarios';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import type { AppSession } from '../../browser/AppSession';
+import { LONG_NAME_TENT } from '../../support/definitions';
 import type { Scene } from '../scene';
 
 /** The harness's default start time. */
@@ -59,6 +60,7 @@ const insightsScenes: Scene[] = [
   },
   {
     name: 'insights-events-expanded',
+    definitions: [LONG_NAME_TENT],
     prepareSimulators: plantEventfulWeek,
     async prepareScreen({ page }) {
       await openInsights(page, '7 d');
