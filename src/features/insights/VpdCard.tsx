@@ -1,11 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { roundToDisplayPrecision, type Formatter } from '../../domain/formatter';
-import { calculateLeafVpd, getHumidityRange } from '../../domain/insights/vpdAdvice';
-import { clampNumber } from '../../domain/number';
+import { calculateLeafVpd } from '../../domain/insights/vpdAdvice';
 import { getPrimarySensors, isOutdated } from '../../domain/reading';
-import { getValidValue, type ValueRange } from '../../domain/sensor';
-import { getRangePosition } from '../../domain/targets';
+import { getValidValue } from '../../domain/sensor';
 import { MINUTE_MS } from '../../domain/time';
 import { calculateVpd } from '../../domain/vpd';
 import { useController, useFormatter } from '../../state/ControllerScope';
@@ -20,63 +17,12 @@ import { Divider } from '../../ui/Divider';
 import { StatisticsRow, type Statistic } from '../../ui/StatisticsRow';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { getHumidityAdvice, type Air } from './humidityAdvice';
 import { LeafOffsetRow } from './LeafOffsetRow';
 import { createVpdChartOption } from './vpdChartOption';
 
 const CHART_HEIGHT = 210;
 const VPD_QUANTITY = { type: 'VPD', unit: 'kPa' } as const;
-
-interface Air {
-  temperatureC: number;
-  humidity: number;
-  isLive: boolean;
-}
-
-interface Advice {
-  text: string;
-  advisedHumidity: number | null;
-}
-
-function getAdvice(
-  { temperatureC, humidity, isLive }: Air,
-  vpdRange: ValueRange | null,
-  formatter: Formatter,
-): Advice {
-  const temperatureText = formatter.formatValueWithUnit({ type: 'Temperature', unit: '' }, temperatureC);
-  const airText = `${temperatureText} and ${formatter.formatValue('Humidity', humidity)} %`;
-  if (!isLive) {
-    return { text: `Not live. The last readings were ${airText}.`, advisedHumidity: null };
-  }
-  if (!vpdRange) {
-    return {
-      text: `Now ${airText}. Without a profile, there is no range to aim for.`,
-      advisedHumidity: null,
-    };
-  }
-  const humidityRange = getHumidityRange(temperatureC, vpdRange);
-  if (!humidityRange) {
-    return {
-      text: `At ${temperatureText}, no humidity brings VPD into range. Warm the air.`,
-      advisedHumidity: null,
-    };
-  }
-  const { min, max } = humidityRange;
-  const position = getRangePosition(
-    roundToDisplayPrecision('VPD', calculateVpd(temperatureC, humidity)),
-    vpdRange,
-  );
-  if (position === 'inRange') {
-    return {
-      text: `In range. At ${temperatureText}, keep humidity at ${min}–${max} %.`,
-      advisedHumidity: null,
-    };
-  }
-  const change = `${position === 'high' ? 'raise' : 'lower'} humidity from ${formatter.formatNumber(humidity)} %`;
-  return {
-    text: `Too ${position}. At ${temperatureText}, ${change} to ${min}–${max} %.`,
-    advisedHumidity: clampNumber(humidity, min, max),
-  };
-}
 
 function VpdChart(air: Air): ReactElement {
   const { temperatureC, humidity, isLive } = air;
@@ -86,7 +32,7 @@ function VpdChart(air: Air): ReactElement {
   const { leafOffsetC } = useController();
   const profile = useActiveProfile();
   const vpdRange = useMemo(() => (profile ? { min: profile.vpdMin, max: profile.vpdMax } : null), [profile]);
-  const { text, advisedHumidity } = getAdvice(air, vpdRange, formatter);
+  const { text, advisedHumidity } = getHumidityAdvice(air, vpdRange, formatter);
   const option = useMemo(() => {
     const colors = getTimeSeriesColors(theme, isLive ? 'vpd' : 'textMuted');
     return createVpdChartOption({

@@ -10,11 +10,15 @@ const REQUEST_DELAY_MS = 16 * SECOND_MS;
 
 function waitForDelay(signal: AbortSignal): Promise<void> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(resolve, REQUEST_DELAY_MS);
-    signal.addEventListener('abort', () => {
+    const timer = setTimeout(() => {
+      signal.removeEventListener('abort', handleAbort);
+      resolve();
+    }, REQUEST_DELAY_MS);
+    function handleAbort(): void {
       clearTimeout(timer);
       reject(new RequestError({ kind: 'aborted' }));
-    });
+    }
+    signal.addEventListener('abort', handleAbort);
   });
 }
 

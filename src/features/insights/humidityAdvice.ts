@@ -1,0 +1,58 @@
+import { roundToDisplayPrecision, type Formatter } from '../../domain/formatter';
+import { getHumidityRange } from '../../domain/insights/vpdAdvice';
+import { clampNumber } from '../../domain/number';
+import type { ValueRange } from '../../domain/sensor';
+import { getRangePosition } from '../../domain/targets';
+import { calculateVpd } from '../../domain/vpd';
+
+export interface Air {
+  temperatureC: number;
+  humidity: number;
+  isLive: boolean;
+}
+
+interface Advice {
+  text: string;
+  advisedHumidity: number | null;
+}
+
+export function getHumidityAdvice(
+  { temperatureC, humidity, isLive }: Air,
+  vpdRange: ValueRange | null,
+  formatter: Formatter,
+): Advice {
+  const temperatureText = formatter.formatValueWithUnit({ type: 'Temperature', unit: '' }, temperatureC);
+  const airText = `${temperatureText} and ${formatter.formatValue('Humidity', humidity)} %`;
+  if (!isLive) {
+    return { text: `Not live. The last readings were ${airText}.`, advisedHumidity: null };
+  }
+  if (!vpdRange) {
+    return {
+      text: `Now ${airText}. Without a profile, there is no range to aim for.`,
+      advisedHumidity: null,
+    };
+  }
+  const humidityRange = getHumidityRange(temperatureC, vpdRange);
+  if (!humidityRange) {
+    return {
+      text: `At ${temperatureText}, no humidity brings VPD into range. Warm the air.`,
+      advisedHumidity: null,
+    };
+  }
+  const { min, max } = humidityRange;
+  const position = getRangePosition(
+    roundToDisplayPrecision('VPD', calculateVpd(temperatureC, humidity)),
+    vpdRange,
+  );
+  if (position === 'inRange') {
+    return {
+      text: `In range. At ${temperatureText}, keep humidity at ${min}–${max} %.`,
+      advisedHumidity: null,
+    };
+  }
+  const change = `${position === 'high' ? 'raise' : 'lower'} humidity from ${formatter.formatNumber(humidity)} %`;
+  return {
+    text: `Too ${position}. At ${temperatureText}, ${change} to ${min}–${max} %.`,
+    advisedHumidity: clampNumber(humidity, min, max),
+  };
+}
