@@ -1,11 +1,18 @@
-import { useEffect } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has VoiceOver read `message` when it changes. iOS ignores `aria-live`, which does this on Android. */
+/** Provide true around hidden content, because `aria-hidden` does not stop an announcement. */
+export const AreAnnouncementsMutedContext = createContext(false);
+
+/**
+ * Has VoiceOver read `message` when it changes or is unmuted. iOS ignores `aria-live`, which does this on
+ * Android.
+ */
 export function useAnnouncement(message: string | undefined): void {
+  const isMuted = use(AreAnnouncementsMutedContext);
   useEffect(() => {
-    if (message && Platform.OS === 'ios') {
+    if (message && !isMuted && Platform.OS === 'ios') {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
     }
-  }, [message]);
+  }, [message, isMuted]);
 }

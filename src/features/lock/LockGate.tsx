@@ -1,31 +1,22 @@
 import Sprout from 'lucide-react-native/icons/sprout';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { AppLock } from '../../state/lock/appLock';
 import { IconBadge } from '../../ui/IconBadge';
 import { Stack } from '../../ui/Stack';
-import { useTheme } from '../../ui/theme';
+import { AreAnnouncementsMutedContext } from '../../ui/useAnnouncement';
+import { LockCover } from './LockCover';
 import { LockScreen } from './LockScreen';
 import { useScreenProtection } from './useScreenProtection';
 
-function Cover({ children }: { children: ReactNode }): ReactElement {
-  const backgroundColor = useTheme().colors.background;
-
-  // The newest listener runs first, so Back reaches neither the navigator nor a sheet.
-  useEffect(() => {
-    const subscription =
-      Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', () => true) : null;
-    return () => subscription?.remove();
-  }, []);
-
-  return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, { backgroundColor }]}>
-      {children}
-    </View>
-  );
-}
+// On iOS, Fabric deletes the native views under `display: none`, and their scroll positions with them.
+// Android keeps them, and needs it to remove them from a hardware keyboard's focus order.
+const LOCKED_CONTENT_STYLE = Platform.select<ViewStyle>({
+  ios: { opacity: 0, pointerEvents: 'none' },
+  default: { display: 'none' },
+});
 
 /** Covers `children` in the background. While locked, they are unmounted unless their screen is retained. */
 export function LockGate({ appLock, children }: { appLock: AppLock; children: ReactNode }): ReactElement {
@@ -34,14 +25,15 @@ export function LockGate({ appLock, children }: { appLock: AppLock; children: Re
   const isHidden = isLocked || isCovered;
   useScreenProtection(appLock);
 
-  // `display: none` also removes a retained screen from a hardware keyboard's focus order.
   return (
     <Stack flex={1}>
-      <Stack flex={1} collapsable={false} aria-hidden={isHidden} style={isLocked && { display: 'none' }}>
-        {(!isLocked || isScreenRetained) && children}
+      <Stack flex={1} collapsable={false} aria-hidden={isHidden} style={isLocked && LOCKED_CONTENT_STYLE}>
+        <AreAnnouncementsMutedContext value={isHidden}>
+          {(!isLocked || isScreenRetained) && children}
+        </AreAnnouncementsMutedContext>
       </Stack>
       {isHidden && (
-        <Cover>
+        <LockCover>
           {isLocked ? (
             <LockScreen appLock={appLock} />
           ) : (
@@ -49,7 +41,7 @@ export function LockGate({ appLock, children }: { appLock: AppLock; children: Re
               <IconBadge icon={Sprout} size={96} />
             </Stack>
           )}
-        </Cover>
+        </LockCover>
       )}
     </Stack>
   );

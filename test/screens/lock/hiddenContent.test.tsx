@@ -1,15 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { MINUTE_MS } from '../../../src/domain/time';
 import { advanceTime } from '../../support/advanceTime';
-import { enterText, openTab, pressButton, pressElement } from '../../support/userActions';
-import { openDiscoveredController } from '../pairing/pairingActions';
+import type { TestApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 import {
   answerPrompt,
+  editProfile,
   leaveAndReturn,
   queryLockScreen,
-  querySelectedTab,
   renderLockedApp,
   renderUnlockedApp,
 } from './lockActions';
@@ -17,12 +18,6 @@ import {
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 afterEach(() => jest.restoreAllMocks());
-
-async function editProfile(): Promise<void> {
-  await openTab('Automation');
-  await pressButton('Edit Chili 12/12');
-  await enterText('Name', 'Habanero');
-}
 
 describe('at launch', () => {
   it('renders no content before the splash screen hides', async () => {
@@ -112,6 +107,43 @@ describe('while locked', () => {
     expect(app.services.toaster.toasts).toEqual([]);
   });
 
+  if (Platform.OS === 'ios') {
+    it('draws the lock screen in the window, above toasts and the share sheet', async () => {
+      await renderLockedApp();
+
+      const overlay = within(screen.UNSAFE_getByType(FullWindowOverlay));
+
+      expect(overlay.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
+    });
+
+    describe('a notice that appears in a retained editor', () => {
+      const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
+      let app: TestApp;
+
+      beforeEach(async () => {
+        app = await renderUnlockedApp();
+        await editProfile();
+        app.simulator.faults.setHang(true);
+        await pressButton('Save');
+        announce.mockClear();
+        await leaveAndReturn(app);
+        await advanceTime(10_000);
+      });
+
+      it('is not announced', () => {
+        expect(announce.mock.calls.map(([message]) => message)).toEqual([
+          expect.stringContaining('Your garden is locked'),
+        ]);
+      });
+
+      it('is announced after unlocking', async () => {
+        await answerPrompt(app, 'success');
+
+        expect(announce).toHaveBeenCalledWith('Profile not saved', { queue: true });
+      });
+    });
+  }
+
   if (Platform.OS === 'android') {
     it('intercepts Back', async () => {
       const addListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -127,65 +159,4 @@ describe('while locked', () => {
       expect(screen.queryByText('Discard your changes?', INCLUDE_HIDDEN)).toBeNull();
     });
   }
-});
-
-describe('unlocking', () => {
-  it('opens the Dashboard without the sheet that was open', async () => {
-    const app = await renderUnlockedApp();
-    await openTab('Control');
-    await pressElement('switch', 'Pump');
-    expect(screen.getByLabelText('Other time')).toBeOnTheScreen();
-
-    await leaveAndReturn(app);
-    await answerPrompt(app, 'success');
-
-    expect(querySelectedTab('Dashboard')).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Other time', INCLUDE_HIDDEN)).toBeNull();
-  });
-
-  it('opens the Dashboard from an editor without changes', async () => {
-    const app = await renderUnlockedApp();
-    await openTab('Automation');
-    await pressButton('Edit Chili 12/12');
-
-    await leaveAndReturn(app);
-    await answerPrompt(app, 'success');
-
-    expect(querySelectedTab('Dashboard')).toBeOnTheScreen();
-  });
-
-  it('returns to an editor with unsaved changes', async () => {
-    const app = await renderUnlockedApp();
-    await editProfile();
-
-    await leaveAndReturn(app);
-    await answerPrompt(app, 'success');
-
-    expect(screen.getByDisplayValue('Habanero')).toBeVisible();
-  });
-
-  it('returns to a half-typed pairing', async () => {
-    const app = await renderUnlockedApp({ isPaired: false });
-    await openDiscoveredController();
-    await enterText('Password', 'bas');
-
-    await leaveAndReturn(app);
-    await answerPrompt(app, 'success');
-
-    expect(screen.getByDisplayValue('bas')).toBeVisible();
-  });
-
-  it('returns to the screen whose share sheet caused the lock', async () => {
-    const app = await renderUnlockedApp();
-    jest
-      .spyOn(app.services.fileSharer, 'shareCsv')
-      .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000)));
-    await openTab('Energy');
-    await pressButton('Share as CSV');
-
-    await leaveAndReturn(app, 2000);
-    await answerPrompt(app, 'success');
-
-    expect(querySelectedTab('Energy')).toBeOnTheScreen();
-  });
 });

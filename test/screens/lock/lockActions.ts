@@ -7,6 +7,7 @@ import type { KeyValueStore } from '../../../src/platform/storage';
 import { openLockSettingsStore } from '../../../src/state/lock/lockSettingsStore';
 import { advanceTime } from '../../support/advanceTime';
 import { renderApp, type RenderOptions, type TestApp } from '../../support/renderApp';
+import { enterText, openTab, pressButton } from '../../support/userActions';
 
 type LockOptions = RenderOptions & { timeoutMin?: number };
 
@@ -61,6 +62,13 @@ export async function leaveAndReturn(app: TestApp, durationMs = 0): Promise<void
   await app.enterBackground();
   await advanceTime(durationMs, durationMs);
   await app.enterForeground();
+}
+
+/** From a tab. Leaves the editor with an unsaved name. */
+export async function editProfile(): Promise<void> {
+  await openTab('Automation');
+  await pressButton('Edit Chili 12/12');
+  await enterText('Name', 'Habanero');
 }
 
 export function queryLockScreen() {
