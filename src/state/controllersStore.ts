@@ -1,9 +1,12 @@
+import { SystemZone } from 'luxon';
 import * as yup from 'yup';
 
 import { LOCATIONS, type SavedController } from '../domain/controller';
 import { PHASES } from '../domain/profile';
+import { findSupportedZoneName } from '../domain/timeZone';
 import type { KeyValueStore } from '../platform/storage';
-import { openPersistedStore, type PersistedStore } from './storage/persistedStore';
+import { createPersistedStore, type PersistedStore } from './storage/persistedStore';
+import { readVersionedItem } from './storage/versionedItem';
 
 export interface ControllersState {
   controllers: SavedController[];
@@ -11,6 +14,8 @@ export interface ControllersState {
 }
 
 export type ControllersStore = PersistedStore<ControllersState>;
+
+const STORAGE_KEY = 'controllers';
 
 const nullableText = yup.string().nullable().defined();
 const nullableNumber = yup.number().nullable().defined();
@@ -46,15 +51,28 @@ const controllerSchema = yup.object({
   lastVisitAtMs: nullableNumber,
 });
 
-export function openControllersStore(storage: KeyValueStore): Promise<ControllersStore> {
-  return openPersistedStore<ControllersState>(storage, {
-    key: 'controllers',
-    schema: yup.object({
-      controllers: yup.array(controllerSchema).required(),
-      activeControllerId: nullableText,
-    }),
-    defaultState: { controllers: [], activeControllerId: null },
-  });
+const stateSchema = yup.object({
+  controllers: yup.array(controllerSchema).required(),
+  activeControllerId: nullableText,
+});
+
+/** Replaces the values that match the schema but cannot be shown, so that they cost no pairing. */
+function normalizeState(state: ControllersState): ControllersState {
+  const activeController = findController(state, state.activeControllerId) ?? state.controllers[0];
+  return {
+    controllers: state.controllers.map((controller) => ({
+      ...controller,
+      timeZone: findSupportedZoneName(controller.timeZone) ?? SystemZone.instance.name,
+    })),
+    activeControllerId: activeController?.id ?? null,
+  };
+}
+
+/** Rejects with a `StorageReadError` when the stored state is unreadable. */
+export async function openControllersStore(storage: KeyValueStore): Promise<ControllersStore> {
+  const storedState = await readVersionedItem<ControllersState>(storage, STORAGE_KEY, stateSchema);
+  const state = normalizeState(storedState ?? { controllers: [], activeControllerId: null });
+  return createPersistedStore(storage, STORAGE_KEY, state);
 }
 
 export function findController(

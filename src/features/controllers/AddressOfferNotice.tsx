@@ -17,6 +17,7 @@ interface AddressOfferNoticeProps {
 export function AddressOfferNotice({ address, onDismiss }: AddressOfferNoticeProps): ReactElement {
   const { name, homeAddress } = useController();
   const saveController = useSaveController();
+  const encryptionWarning = homeAddress.protocol === 'https' ? ' The new address isn’t encrypted.' : '';
   const offer = isEqual(address, homeAddress)
     ? {
         title: `${name} is on this Wi-Fi`,
@@ -25,7 +26,7 @@ export function AddressOfferNotice({ address, onDismiss }: AddressOfferNoticePro
       }
     : {
         title: `${name} has a new address`,
-        message: `It moved from ${formatAddress(homeAddress)} to ${formatAddress(address)}. Only accept this on a network you trust.`,
+        message: `It moved from ${formatAddress(homeAddress)} to ${formatAddress(address)}.${encryptionWarning} Only accept this on a network you trust.`,
         label: 'Use new address',
       };
   return (

@@ -9,9 +9,9 @@ import { describeFailure } from '../../state/describeFailure';
 import { useAddressSearch, type AddressSearchControl } from '../../state/discovery/useAddressSearch';
 import { useLiveState } from '../../state/liveHooks';
 import { useNow } from '../../state/useNow';
+import { useOpenPairScreen } from '../../state/useOpenPairScreen';
 import { Notice } from '../../ui/Notice';
 import { AddressOfferNotice } from './AddressOfferNotice';
-import { useOpenPairScreen } from './controllerActions';
 import { useLocationAction, useRetryStep, useSearchStep } from './recoverySteps';
 
 function joinSentences(...sentences: (string | null)[]): string {
@@ -30,11 +30,25 @@ function useLastPollText(): string {
   );
 }
 
-function RepairNotice({ search }: { search: AddressSearchControl }): ReactNode {
+function PairAgainNotice({ search }: { search: AddressSearchControl }): ReactNode {
   const { name, remoteAddress } = useController();
   const openPairScreen = useOpenPairScreen();
   const searchStep = useSearchStep(search);
   const locationAction = useLocationAction();
+  const addressActions = [...searchStep.actions, ...(remoteAddress ? [locationAction] : [])];
+
+  // The 401 came from the other controller, which must not get this one's password.
+  if (search.outcome?.kind === 'addressTaken') {
+    return (
+      <Notice
+        tone="danger"
+        icon={WifiOff}
+        title={`Can’t reach ${name}`}
+        message={joinSentences(searchStep.resultText, `Check that ${name} has power, then search again.`)}
+        actions={addressActions}
+      />
+    );
+  }
   return (
     <Notice
       tone="danger"
@@ -44,11 +58,7 @@ function RepairNotice({ search }: { search: AddressSearchControl }): ReactNode {
         'It no longer accepts this phone. It keeps running its profile and rules.',
         searchStep.resultText,
       )}
-      actions={[
-        { label: 'Enter password', onPress: openPairScreen },
-        ...searchStep.actions,
-        ...(remoteAddress ? [locationAction] : []),
-      ]}
+      actions={[{ label: 'Enter password', onPress: openPairScreen }, ...addressActions]}
     />
   );
 }
@@ -100,7 +110,7 @@ export function ConnectionNotice(): ReactNode {
   }
   switch (status) {
     case 'AuthFailed':
-      return <RepairNotice search={search} />;
+      return <PairAgainNotice search={search} />;
     case 'Stale':
       return <StaleNotice />;
     case 'Offline':

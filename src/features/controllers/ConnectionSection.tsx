@@ -8,12 +8,13 @@ import { useState, type ReactElement } from 'react';
 import { formatAddress } from '../../domain/address';
 import type { Location } from '../../domain/controller';
 import { useController } from '../../state/ControllerScope';
+import { useOpenPairScreen } from '../../state/useOpenPairScreen';
 import { Card } from '../../ui/Card';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { useOpenPairScreen, useSaveController } from './controllerActions';
+import { useSaveController } from './controllerActions';
 import { LocationControl } from './LocationControl';
 
 export function ConnectionSection(): ReactElement {

@@ -1,11 +1,10 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { useActiveControllerId, useAppRuntime } from '../../state/AppRuntimeContext';
+import { useActiveControllerId } from '../../state/AppRuntimeContext';
 import { useController } from '../../state/ControllerScope';
-import { findController } from '../../state/controllersStore';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
@@ -21,22 +20,7 @@ import { ConnectionSection } from './ConnectionSection';
 import { PrimarySensorsSection } from './PrimarySensorsSection';
 import { RemoveControllerSheet } from './RemoveControllerSheet';
 import { RenameSheet } from './RenameSheet';
-import { formatCity } from './timeZones';
-
-/** Goes back in the same commit that empties the screen's scope. The last removal replaces the whole stack. */
-function useGoBackOnRemoval(controllerId: string): void {
-  const navigation = useNavigation();
-  const { controllersStore } = useAppRuntime();
-  useEffect(
-    () =>
-      controllersStore.subscribe((state) => {
-        if (!findController(state, controllerId) && state.controllers.length > 0) {
-          navigation.goBack();
-        }
-      }),
-    [controllerId, controllersStore, navigation],
-  );
-}
+import { formatCity, getCurrentZoneName } from './timeZones';
 
 export function ControllerDetailScreen(_props: StaticScreenProps<{ controllerId: string }>): ReactElement {
   const navigation = useNavigation();
@@ -44,7 +28,6 @@ export function ControllerDetailScreen(_props: StaticScreenProps<{ controllerId:
   const isActive = useActiveControllerId() === id;
   const [openSheet, setOpenSheet] = useState<'rename' | 'remove' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  useGoBackOnRemoval(id);
   return (
     <Screen header={<ScreenHeader title={name} onBack={navigation.goBack} />}>
       <Row wrap gap="sm" justify="center">
@@ -59,7 +42,7 @@ export function ControllerDetailScreen(_props: StaticScreenProps<{ controllerId:
           icon={Clock}
           color="vpd"
           title="Time zone"
-          subtitle={formatCity(timeZone)}
+          subtitle={formatCity(getCurrentZoneName(timeZone))}
           onPress={() => navigation.navigate('TimeZone', { controllerId: id })}
         />
       </Card>

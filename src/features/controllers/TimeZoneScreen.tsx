@@ -1,31 +1,30 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { IANAZone } from 'luxon';
 import { useState, type ReactElement } from 'react';
 
 import { MINUTE_MS } from '../../domain/time';
+import { findSupportedZoneName } from '../../domain/timeZone';
 import { usePlatformServices } from '../../platform/PlatformServicesContext';
 import { useController, useZoneFormatter } from '../../state/ControllerScope';
 import { useNow } from '../../state/useNow';
 import { ListRow } from '../../ui/ListRow';
 import { SearchScreen } from '../../ui/SearchScreen';
 import { useSaveController } from './controllerActions';
-import { findTimeZones, formatCity, formatRegion } from './timeZones';
+import { findTimeZones, formatCity, formatRegion, getCurrentZoneName } from './timeZones';
 
 interface TimeZoneRowProps {
   timeZone: string;
   nowMs: number;
   isPhoneZone: boolean;
   isSelected: boolean;
-  onSelect: () => void;
+  onSelect: (supportedName: string) => void;
 }
 
 function TimeZoneRow({ timeZone, nowMs, isPhoneZone, isSelected, onSelect }: TimeZoneRowProps): ReactElement {
-  const formatter = useZoneFormatter(timeZone);
-  // The phone's own database may be older than the list, and formatting in an unknown zone throws.
-  const isSupported = IANAZone.create(timeZone).isValid;
+  const supportedName = findSupportedZoneName(timeZone);
+  const formatter = useZoneFormatter(supportedName);
   const details = [
     formatRegion(timeZone),
-    isSupported ? formatter.formatTime(nowMs) : 'Not available on this phone',
+    supportedName ? formatter.formatTime(nowMs) : 'Not available on this phone',
     isPhoneZone && 'This phone',
   ];
   return (
@@ -33,16 +32,16 @@ function TimeZoneRow({ timeZone, nowMs, isPhoneZone, isSelected, onSelect }: Tim
       title={formatCity(timeZone)}
       subtitle={details.filter(Boolean).join(' · ')}
       isSelected={isSelected}
-      disabled={!isSupported}
-      onPress={onSelect}
+      disabled={!supportedName}
+      onPress={() => supportedName && onSelect(supportedName)}
     />
   );
 }
 
 export function TimeZoneScreen(_props: StaticScreenProps<{ controllerId: string }>): ReactElement {
   const navigation = useNavigation();
-  const phoneZone = usePlatformServices().deviceSettings.getRegion().timeZone;
-  const savedZone = useController().timeZone;
+  const phoneZone = getCurrentZoneName(usePlatformServices().deviceSettings.getRegion().timeZone);
+  const savedZone = getCurrentZoneName(useController().timeZone);
   const saveController = useSaveController();
   const nowMs = useNow(MINUTE_MS);
   const [firstZones] = useState([savedZone, phoneZone]);
@@ -66,7 +65,7 @@ export function TimeZoneScreen(_props: StaticScreenProps<{ controllerId: string 
           nowMs={nowMs}
           isPhoneZone={timeZone === phoneZone}
           isSelected={timeZone === savedZone}
-          onSelect={() => void selectTimeZone(timeZone)}
+          onSelect={(supportedName) => void selectTimeZone(supportedName)}
         />
       )}
       onBack={navigation.goBack}

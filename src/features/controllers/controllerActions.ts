@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { getCurrentAddress, type SavedController } from '../../domain/controller';
+import type { SavedController } from '../../domain/controller';
 import { useAppRuntime } from '../../state/AppRuntimeContext';
 import { useController } from '../../state/ControllerScope';
 import { setActiveController, updateController } from '../../state/controllersStore';
@@ -20,16 +18,4 @@ export function useActivateController(): () => Promise<boolean> {
   const { id } = useController();
   const reportSave = useReportedSave();
   return () => reportSave(setActiveController(controllersStore, id));
-}
-
-/** Returns a function that opens the Pair screen for the address in use. */
-export function useOpenPairScreen(): () => void {
-  const navigation = useNavigation();
-  const controller = useController();
-  const { id, location } = controller;
-  return () =>
-    navigation.navigate('Pair', {
-      address: getCurrentAddress(controller),
-      savedController: { id, location },
-    });
 }

@@ -1,5 +1,10 @@
+import { getZoneNames } from '../../domain/timeZone';
 // The zones of zone.tab in the IANA time zone database 2025b. Hermes lacks Intl.supportedValuesOf.
 import citiesByRegion from './timeZoneNames.json';
+
+export function getCurrentZoneName(timeZone: string): string {
+  return getZoneNames(timeZone)[0];
+}
 
 /** Returns "Buenos Aires" for America/Argentina/Buenos_Aires. */
 export function formatCity(timeZone: string): string {
@@ -23,10 +28,11 @@ const TIME_ZONES = Object.entries(citiesByRegion)
   .flatMap(([region, cities]) => cities.map((city) => `${region}/${city}`))
   .concat('UTC');
 
-/** Returns the zones that match `query`: `firstZones`, then the others by city. */
+/** Returns the zones that match `query` by any of their names: `firstZones`, then the others by city. */
 export function findTimeZones(query: string, firstZones: string[]): string[] {
   const searchText = normalizeSearchText(query);
-  const matchesQuery = (zone: string): boolean => normalizeSearchText(zone).includes(searchText);
+  const matchesQuery = (zone: string): boolean =>
+    getZoneNames(zone).some((name) => normalizeSearchText(name).includes(searchText));
   const otherZones = TIME_ZONES.filter(matchesQuery).sort((first, second) =>
     formatCity(first) < formatCity(second) ? -1 : 1,
   );

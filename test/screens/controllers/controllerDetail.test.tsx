@@ -75,36 +75,6 @@ describe('renaming', () => {
   });
 });
 
-describe('the time zone list', () => {
-  async function searchTimeZones(query: string) {
-    const app = await renderShelfDetail();
-    await pressButton(/^Time zone/);
-    await enterText('Search', query);
-    return app;
-  }
-
-  it('saves the selected zone for that controller only', async () => {
-    const app = await searchTimeZones('los an');
-
-    await pressElement('radio', /^Los Angeles/);
-
-    const zones = (await app.getSavedControllers()).map(({ timeZone }) => timeZone);
-    expect(zones).toEqual(['UTC', 'America/Los_Angeles']);
-  });
-
-  it('shows the time in each zone', async () => {
-    await searchTimeZones('Kathmandu');
-
-    expect(screen.getByText('Asia · 19:47')).toBeOnTheScreen();
-  });
-
-  it('says when nothing matches', async () => {
-    await searchTimeZones('Atlantis');
-
-    expect(screen.getByText('No time zone found')).toBeOnTheScreen();
-  });
-});
-
 describe('the primary temperature sensor', () => {
   it('is the source of the calculated VPD', async () => {
     const app = await renderApp({ definitions: [TENT_WITH_TWO_THERMOMETERS] });

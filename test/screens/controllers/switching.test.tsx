@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { openControllersStore } from '../../../src/state/controllersStore';
 import { advanceTime } from '../../support/advanceTime';
 import { renderApp } from '../../support/renderApp';
 import { openTab, pressButton, pressElement } from '../../support/userActions';
@@ -59,6 +60,18 @@ describe('switching the active controller', () => {
     await app.relaunch();
 
     expect(queryHeader('Seedling shelf')).toBeOnTheScreen();
+  });
+
+  it.each([null, 'GC:99:99:99'])('falls back to the first when the stored id is %s', async (id) => {
+    await renderApp({
+      definitions: TWO_CONTROLLERS,
+      async beforeLaunch({ services }) {
+        const store = await openControllersStore(services.keyValueStore);
+        await store.saveState((state) => ({ ...state, activeControllerId: id }));
+      },
+    });
+
+    expect(queryHeader('Main tent')).toBeOnTheScreen();
   });
 
   it('works from the Controllers screen', async () => {
