@@ -1,13 +1,13 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../ui/Card';
-import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';
-import { Screen } from '../../ui/Screen';
+import { ListScreen } from '../../ui/ListScreen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
 // Written by scripts/writeLicenses.ts.
 import licenses from './licenses.json';
 
@@ -19,31 +19,40 @@ function allowBreakAfterScope(name: string): string {
 export function LicensesScreen(_props: StaticScreenProps<undefined>): ReactElement {
   const navigation = useNavigation();
   const [openName, setOpenName] = useState<string | null>(null);
-  const openLicense = licenses.find(({ name }) => name === openName);
+  const openPackage = licenses.packages.find(({ name }) => name === openName);
   return (
-    <Screen header={<ScreenHeader title="Licences" onBack={navigation.goBack} />}>
-      <Text color="textMuted">This app is built with these open-source works.</Text>
-      <Card gap="sm">
-        {licenses.map(({ name, identifier }, index) => (
-          <Fragment key={name}>
-            {index > 0 && <Divider />}
+    <>
+      <ListScreen
+        header={<ScreenHeader title="Licences" onBack={navigation.goBack} />}
+        ListHeaderComponent={
+          <Text color="textMuted" style={styles.row}>
+            This app is built with these open-source works.
+          </Text>
+        }
+        data={licenses.packages}
+        keyExtractor={({ name }) => name}
+        initialNumToRender={14}
+        renderItem={({ item: { name, identifier } }) => (
+          <View style={styles.row}>
             <ListRow
               title={allowBreakAfterScope(name)}
               subtitle={identifier}
               onPress={() => setOpenName(name)}
             />
-          </Fragment>
-        ))}
-      </Card>
-      {openLicense && (
-        <Sheet title={allowBreakAfterScope(openLicense.name)} onClose={() => setOpenName(null)}>
-          {openLicense.paragraphs.map((paragraph, index) => (
+          </View>
+        )}
+      />
+      {openPackage && (
+        <Sheet title={allowBreakAfterScope(openPackage.name)} onClose={() => setOpenName(null)}>
+          {openPackage.paragraphIndices.map((paragraphIndex, index) => (
             <Text key={index} variant="caption">
-              {paragraph}
+              {licenses.paragraphs[paragraphIndex]}
             </Text>
           ))}
         </Sheet>
       )}
-    </Screen>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.md } });
