@@ -8,7 +8,7 @@ import { createUsageEntry, hasEntries, sumUsage, type Usage, type UsageEntry } f
 
 export interface ChannelUsage extends Usage {
   channelId: string;
-  /** The id of a channel that the controller no longer has. */
+  /** Falls back to the id for a channel that the controller no longer has. */
   label: string;
   /** Null for a channel that the controller no longer has. */
   channel: Channel | null;
@@ -42,9 +42,10 @@ interface SummaryInput {
 function groupItems<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
-    const group = groups.get(getKey(item)) ?? [];
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
     group.push(item);
-    groups.set(getKey(item), group);
+    groups.set(key, group);
   }
   return groups;
 }
@@ -57,10 +58,10 @@ function selectLatestRecord(first: EnergyRecord, second: EnergyRecord): EnergyRe
 
 function summarizeChannel(
   channelId: string,
+  channel: Channel | null,
   records: EnergyRecord[],
-  { channels, lightSchedule }: SummaryInput,
+  lightSchedule: LightScheduleEntry[],
 ): ChannelUsage {
-  const channel = channels.find(({ id }) => id === channelId) ?? null;
   const assumption = channel && getAssumption(channel, lightSchedule);
   const entries: UsageEntry[] = [];
   let conflictCount = 0;
@@ -76,12 +77,15 @@ function summarizeChannel(
 }
 
 export function summarizeEnergy(input: SummaryInput): EnergySummary {
-  const { range } = input;
+  const { range, lightSchedule } = input;
   const records = input.records.filter(({ date }) => date >= range.firstDate && date <= range.lastDate);
   const recordsByChannelId = groupItems(records, ({ channelId }) => channelId);
-  const channelIds = new Set([...input.channels.map(({ id }) => id), ...recordsByChannelId.keys()]);
+  const channelsById = new Map(input.channels.map((channel) => [channel.id, channel]));
+  const channelIds = new Set([...channelsById.keys(), ...recordsByChannelId.keys()]);
   const channels = [...channelIds]
-    .map((channelId) => summarizeChannel(channelId, recordsByChannelId.get(channelId) ?? [], input))
+    .map((id) =>
+      summarizeChannel(id, channelsById.get(id) ?? null, recordsByChannelId.get(id) ?? [], lightSchedule),
+    )
     .filter(hasEntries);
   const entries = channels.flatMap((channel) => channel.entries);
   const entriesByDate = groupItems(entries, ({ date }) => date);
