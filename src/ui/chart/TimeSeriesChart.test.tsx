@@ -1,11 +1,12 @@
-import { act, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Svg, { Path } from 'react-native-svg';
 
 import { CHART_WIDTH, drawChart, getChartLabels } from '../../../test/support/charts';
-import { Formatter, type FormatterOptions } from '../../domain/formatter';
+import { createFormatter } from '../../../test/support/createFormatter';
+import type { FormatterOptions } from '../../domain/formatter';
 import { DAY_MS, HOUR_MS } from '../../domain/time';
 import { NativeChartSurface } from '../../platform/native/NativeChartSurface';
 import { PlatformServicesContext } from '../../platform/PlatformServicesContext';
@@ -28,13 +29,7 @@ const DATA: ChartData = {
 };
 
 function renderChart(data: Partial<ChartData> = {}, options: Partial<FormatterOptions> = {}) {
-  const formatter = new Formatter({
-    locale: 'en-GB',
-    uses24HourClock: true,
-    timeZone: 'UTC',
-    temperatureUnit: 'C',
-    ...options,
-  });
+  const formatter = createFormatter(options);
   render(
     <PlatformServicesContext value={{ ChartSurface: NativeChartSurface } as PlatformServices}>
       <GestureHandlerRootView>
@@ -67,6 +62,25 @@ describe('TimeSeriesChart', () => {
     const labels = getChartLabels(renderChart({ range }, { timeZone: 'Asia/Kolkata' }));
 
     expect(labels.filter((label) => label.includes(':'))).toEqual(['05:45', '06:00', '06:15', '06:30']);
+  });
+
+  it('labels round times on the day of a DST change', () => {
+    const startMs = Date.parse('2026-03-29T10:00Z');
+
+    const chart = renderChart(
+      { range: { startMs, endMs: startMs + HOUR_MS } },
+      { timeZone: 'Europe/Berlin' },
+    );
+
+    expect(getChartLabels(chart)).toEqual(expect.arrayContaining(['12:15', '12:30', '12:45', '13:00']));
+  });
+
+  it('redraws at a new width', () => {
+    const chart = renderChart();
+
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 500 } } });
+
+    expect(Number(within(chart).UNSAFE_getByType(Svg).props.width)).toBe(500);
   });
 
   it('labels the days of a week', () => {

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 
 import type { Formatter } from '../../domain/formatter';
-import { DAY_MS, MINUTE_MS, type TimeRange } from '../../domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type TimeRange } from '../../domain/time';
 
 /** Divisors of a day, so that ticks repeat at the same wall-clock times. */
 const STEP_MINUTES = [10, 15, 30, 60, 120, 180, 360, 720];
@@ -19,8 +19,13 @@ function listWallClockTimes(range: TimeRange, timeZone: string, minutesOfDay: nu
   let day = DateTime.fromMillis(range.startMs, { zone: timeZone }).startOf('day');
   for (; day.toMillis() < range.endMs; day = day.plus({ days: 1 })) {
     const midnight = day;
+    // Each luxon conversion calls Intl, which is slow on Hermes. The hour allows for a DST change.
+    const minutesNearRange = minutesOfDay.filter((minute) => {
+      const approximateMs = midnight.toMillis() + minute * MINUTE_MS;
+      return approximateMs >= range.startMs - HOUR_MS && approximateMs <= range.endMs + HOUR_MS;
+    });
     timesMs.push(
-      ...minutesOfDay.map((minute) =>
+      ...minutesNearRange.map((minute) =>
         midnight.set({ hour: Math.floor(minute / 60), minute: minute % 60 }).toMillis(),
       ),
     );
