@@ -1,11 +1,8 @@
 import { createCsv, type CsvCell } from '../csv';
-import { roundTo } from '../number';
+import type { Formatter } from '../formatter';
 import { calculateCost } from './price';
 import type { ChannelUsage, EnergySummary } from './summary';
 import type { UsageEntry } from './usage';
-
-/** Enough for a column's sum to match the total on the screen. */
-const DECIMAL_COUNT = 6;
 
 function createRow(usage: ChannelUsage, entry: UsageEntry, energyPrice: number | null): CsvCell[] {
   const { date, kWh, runtimeMin, source } = entry;
@@ -13,9 +10,9 @@ function createRow(usage: ChannelUsage, entry: UsageEntry, energyPrice: number |
   return [
     date,
     usage.channel ? usage.label : `${usage.label} (removed)`,
-    roundTo(runtimeMin, 2),
-    kWh === null ? null : roundTo(kWh, DECIMAL_COUNT),
-    kWh === null || energyPrice === null ? null : roundTo(calculateCost(kWh, energyPrice), DECIMAL_COUNT),
+    runtimeMin,
+    kWh,
+    kWh === null || energyPrice === null ? null : calculateCost(kWh, energyPrice),
     source,
     assumption?.ratedWatts ?? null,
     assumption?.level ?? null,
@@ -26,6 +23,7 @@ function createRow(usage: ChannelUsage, entry: UsageEntry, energyPrice: number |
 export function createEnergyCsv(
   { channels }: EnergySummary,
   { energyPrice, currency }: { energyPrice: number | null; currency: string },
+  formatter: Formatter,
 ): string {
   const header = [
     'Date',
@@ -41,5 +39,5 @@ export function createEnergyCsv(
     .flatMap((usage) => usage.entries.map((entry) => ({ usage, entry })))
     .sort((first, second) => Date.parse(first.entry.date) - Date.parse(second.entry.date))
     .map(({ usage, entry }) => createRow(usage, entry, energyPrice));
-  return createCsv(header, rows);
+  return createCsv(header, rows, formatter);
 }

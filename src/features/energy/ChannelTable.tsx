@@ -7,7 +7,13 @@ import { formatAssumption, getChannelSourceLabel } from './energyText';
 import { SourceSheet } from './SourceSheet';
 import { UsageTable } from './UsageTable';
 
-export function ChannelTable({ channels }: { channels: ChannelUsage[] }): ReactElement {
+export function ChannelTable({
+  channels,
+  isLive,
+}: {
+  channels: ChannelUsage[];
+  isLive: boolean;
+}): ReactElement {
   const formatter = useFormatter();
   const [openChannelId, setOpenChannelId] = useState<string | null>(null);
   const openUsage = channels.find(({ channelId }) => channelId === openChannelId);
@@ -24,7 +30,7 @@ export function ChannelTable({ channels }: { channels: ChannelUsage[] }): ReactE
   }));
   return (
     <Card>
-      <UsageTable title="Channel" rows={rows} hasRuntime />
+      <UsageTable title="Channel" rows={rows} isLive={isLive} hasRuntime />
       {openUsage && <SourceSheet usage={openUsage} onClose={() => setOpenChannelId(null)} />}
     </Card>
   );

@@ -39,9 +39,9 @@ export function DayCard({ energy: { summary, runningDate, isLive } }: { energy: 
     });
   }, [colors, days, formatter, isLive, runningDate, textStyle]);
   const averageKWh = getDailyAverageKWh(days, runningDate);
-  const averageLabel = isPartial(summary.total) ? 'Average day, at least' : 'Average day';
-  const averageItem = { label: averageLabel, value: formatKWhWithUnit(averageKWh, formatter) };
-  const costItem = { label: 'Average cost', value: formatCost(averageKWh, settings, formatter) };
+  const qualifier = isPartial(summary.total) ? ', at least' : '';
+  const averageItem = { label: `Daily average${qualifier}`, value: formatKWhWithUnit(averageKWh, formatter) };
+  const costItem = { label: `Daily cost${qualifier}`, value: formatCost(averageKWh, settings, formatter) };
 
   return (
     <Card>
@@ -54,7 +54,7 @@ export function DayCard({ energy: { summary, runningDate, isLive } }: { energy: 
       <EChart
         option={option}
         height={CHART_HEIGHT}
-        accessibilityLabel={`Energy per day for ${days.length} days. All days lists each figure.`}
+        accessibilityLabel={`Energy per day for ${days.length} days. The “All days” button lists the figures.`}
       />
       {averageKWh !== null && (
         <StatisticsRow items={settings.energyPrice === null ? [averageItem] : [averageItem, costItem]} />
@@ -63,10 +63,11 @@ export function DayCard({ energy: { summary, runningDate, isLive } }: { energy: 
         <Sheet title="Energy per day" onClose={() => setIsListOpen(false)}>
           <UsageTable
             title="Day"
+            isLive={isLive}
             rows={[...days].reverse().map((day) => ({
               id: day.date,
               label: formatDay(day.date, formatter),
-              detail: day.date === runningDate ? 'Part of the day' : undefined,
+              detail: day.date === runningDate ? 'Not a full day' : undefined,
               usage: day,
               sourceLabel: getSourceLabel(day),
             }))}

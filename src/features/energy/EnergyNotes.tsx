@@ -18,7 +18,7 @@ export function EnergyNotes({ summary: { channels, days } }: { summary: EnergySu
       {partialChannels.length > 0 && (
         <Notice
           tone="warning"
-          title="The total is partial"
+          title="The total is incomplete"
           message={`It leaves out unmetered use with no known wattage: ${listLabels(partialChannels)}.`}
         />
       )}

@@ -13,7 +13,7 @@ import { Notice } from '../../ui/Notice';
 import { ChannelTable } from './ChannelTable';
 import { DayCard } from './DayCard';
 import { EnergyNotes } from './EnergyNotes';
-import { ExportButton } from './ExportButton';
+import { ShareEnergyButton } from './ShareEnergyButton';
 import { TotalCard } from './TotalCard';
 import type { ReadyEnergy } from './useEnergy';
 
@@ -77,9 +77,9 @@ export function EnergyReport({ energy, onRefresh }: EnergyReportProps): ReactEle
         <>
           <TotalCard summary={summary} isLive={isLive} />
           <EnergyNotes summary={summary} />
-          <ChannelTable channels={summary.channels} />
+          <ChannelTable channels={summary.channels} isLive={isLive} />
           {summary.days.length > 1 && summary.total.kWh !== null && <DayCard energy={energy} />}
-          <ExportButton summary={summary} />
+          <ShareEnergyButton summary={summary} />
         </>
       )}
     </>

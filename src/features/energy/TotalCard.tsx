@@ -26,7 +26,9 @@ export function TotalCard({ summary, isLive }: { summary: EnergySummary; isLive:
   const costAlignment = isNarrow ? 'left' : 'right';
   const [isPriceOpen, setIsPriceOpen] = useState(false);
   const valueColor = isLive ? 'text' : 'textMuted';
-  const totalLabel = isPartial(total) && total.kWh !== null ? 'Total, at least' : 'Total';
+  const isLowerBound = isPartial(total) && total.kWh !== null;
+  const totalLabel = isLowerBound ? 'Total, at least' : 'Total';
+  const costLabel = isLowerBound ? 'Cost, at least' : 'Estimated cost';
   const costText = formatCost(total.kWh, settings, formatter);
   const estimateLabel = total.kWh === null ? null : getEstimateLabel(total);
 
@@ -50,13 +52,13 @@ export function TotalCard({ summary, isLive }: { summary: EnergySummary; isLive:
           <Button variant="secondary" isCompact label="Set price" onPress={() => setIsPriceOpen(true)} />
         ) : (
           <Touchable
-            aria-label={`Estimated cost: ${costText}`}
+            aria-label={`${costLabel}: ${costText}`}
             accessibilityHint="Changes the energy price"
             onPress={() => setIsPriceOpen(true)}
             style={styles.cost}
           >
             <Text variant="caption" color="textMuted" align={costAlignment}>
-              Estimated cost
+              {costLabel}
             </Text>
             <Text variant="value" color={valueColor} align={costAlignment}>
               {costText}

@@ -23,6 +23,7 @@ interface UsageRowProps extends UsageRowContent {
   columns: UsageColumn[];
   /** Shows one figure per line. */
   isStacked: boolean;
+  isLive: boolean;
 }
 
 export function UsageRow({
@@ -33,9 +34,11 @@ export function UsageRow({
   onPress,
   columns,
   isStacked,
+  isLive,
 }: UsageRowProps): ReactElement {
   const cells = columns.map((column) => ({ ...column, text: column.formatCell(usage) }));
   const description = [label, ...cells.map(({ title, text }) => `${title} ${text}`), sourceLabel, detail];
+  const valueColor = isLive ? 'text' : 'textMuted';
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -53,7 +56,7 @@ export function UsageRow({
         </Row>
         {!isStacked &&
           cells.map(({ title, text, width, weight }) => (
-            <Text key={title} align="right" weight={weight} style={{ width }}>
+            <Text key={title} align="right" weight={weight} color={valueColor} style={{ width }}>
               {text}
             </Text>
           ))}
@@ -67,7 +70,9 @@ export function UsageRow({
         cells.map(({ title, text, weight }) => (
           <Row key={title} wrap justify="space-between" gap="xs">
             <Text color="textMuted">{title}</Text>
-            <Text weight={weight}>{text}</Text>
+            <Text weight={weight} color={valueColor}>
+              {text}
+            </Text>
           </Row>
         ))}
     </Container>

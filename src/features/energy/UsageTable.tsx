@@ -14,6 +14,7 @@ interface UsageTableProps {
   /** The header of the first column. */
   title: string;
   rows: UsageRowContent[];
+  isLive: boolean;
   hasRuntime?: boolean;
 }
 
@@ -21,7 +22,7 @@ interface UsageTableProps {
 const RESERVED_WIDTH = 4 * spacing.lg + 60;
 
 /** Shows the figures in columns, or one per line when the columns do not fit. */
-export function UsageTable({ title, rows, hasRuntime = false }: UsageTableProps): ReactElement {
+export function UsageTable({ title, rows, isLive, hasRuntime = false }: UsageTableProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const columns = useUsageColumns(
     rows.map(({ usage }) => usage),
@@ -52,7 +53,7 @@ export function UsageTable({ title, rows, hasRuntime = false }: UsageTableProps)
       {rows.map((row, index) => (
         <Fragment key={row.id}>
           {index > 0 && <Divider />}
-          <UsageRow {...row} columns={scaledColumns} isStacked={isStacked} />
+          <UsageRow {...row} columns={scaledColumns} isStacked={isStacked} isLive={isLive} />
         </Fragment>
       ))}
     </Stack>

@@ -56,7 +56,7 @@ export function getSourceLabel(usage: Usage): string | null {
   if (!hasEntries(usage)) {
     return 'no record';
   }
-  return isPartial(usage) ? 'partial' : getEstimateLabel(usage);
+  return isPartial(usage) ? 'incomplete' : getEstimateLabel(usage);
 }
 
 export function getChannelSourceLabel(usage: ChannelUsage): string | null {

@@ -2,6 +2,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { HistoryProblem } from '../../state/history/useHistoryProblem';
 import { Card } from '../../ui/Card';
 import { CHART_HEIGHTS } from '../../ui/chart/TimeSeriesChart';
 import { EmptyState } from '../../ui/EmptyState';
@@ -10,7 +11,6 @@ import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/theme';
-import type { HistoryProblem } from './useHistoryProblem';
 
 const STATISTICS_CARD_HEIGHT = 72;
 

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import type { Reading } from '../../domain/reading';
 import { MINUTE_MS, type TimeRange } from '../../domain/time';
 import { useFormatter } from '../../state/ControllerScope';
+import { useHistoryProblem, type HistoryProblem } from '../../state/history/useHistoryProblem';
 import { useNow } from '../../state/useNow';
 import { Notice } from '../../ui/Notice';
 import type { ChartPeriod } from './chartPeriods';
 import { describeMissingData } from './describeHistory';
 import { HistoryCards } from './HistoryCards';
 import { DownloadProgress, EmptyHistory, LoadingHistory, UnavailableHistory } from './HistoryPlaceholder';
-import { useHistoryProblem, type HistoryProblem } from './useHistoryProblem';
 import type { SensorChart } from './useSensorChart';
 
 /** An open chart refreshes once a minute, so an older one dates from before the app was in the background. */

@@ -5,11 +5,11 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { getCurrentAddress } from '../../domain/controller';
+import type { Action } from '../../ui/Button';
 import { useController, useSession } from '../ControllerScope';
 import { describeFailure } from '../describeFailure';
-import type { HistoryQuery } from './useHistories';
 import { useLiveState } from '../liveHooks';
-import type { Action } from '../../ui/Button';
+import type { HistoryQuery } from './useHistories';
 
 /** Why the history cannot be downloaded, in whole or in part. */
 export interface HistoryProblem {

@@ -25,6 +25,18 @@ describe('Share as CSV', () => {
     ]);
   });
 
+  it('shares semicolons and decimal commas in a German locale', async () => {
+    const { services } = await renderEnergy([createRecord()], {
+      beforeLaunch({ services }) {
+        services.deviceSettings.region.locale = 'de-DE';
+      },
+    });
+
+    await pressButton('Share as CSV');
+
+    expect(services.fileSharer.sharedFiles[0]!.content).toMatch(/\n2026-05-20;Light 1;600;2;0,6;metered;;$/);
+  });
+
   it('reports a failure', async () => {
     const { services } = await renderEnergy([createRecord()]);
     services.fileSharer.shareError = new Error('No space left on device');

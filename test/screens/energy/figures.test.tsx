@@ -45,7 +45,7 @@ describe('periods', () => {
 
     await openTab('7 d');
 
-    expect(screen.getByLabelText('Average day: 3.00 kWh')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Daily average: 3.00 kWh')).toBeOnTheScreen();
   });
 });
 
@@ -148,11 +148,17 @@ describe('an unmetered channel without rated watts', () => {
     expect(getRowText('Fan 1')).toBe('Fan 1, Runtime 10 h, kWh unknown, Cost –, no wattage');
   });
 
-  it('makes the total partial', async () => {
+  it('marks the total as a lower bound', async () => {
     await renderEnergy([createRecord(), unknownRecord], { definitions });
 
     expect(screen.getByLabelText('Total, at least: 2.00 kWh')).toBeOnTheScreen();
     expect(screen.getByText(/no known wattage: Fan 1\./)).toBeOnTheScreen();
+  });
+
+  it('marks the total cost as a lower bound', async () => {
+    await renderEnergy([createRecord(), unknownRecord], { definitions });
+
+    expect(screen.getByLabelText('Cost, at least: €0.60')).toBeOnTheScreen();
   });
 
   it('makes the total unknown when no other channel has a figure', async () => {

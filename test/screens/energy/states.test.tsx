@@ -127,7 +127,7 @@ describe('offline after a relaunch', () => {
     await openTab('7 d');
 
     expect(screen.getByText('kWh per day')).toBeOnTheScreen();
-    expect(screen.queryByText('Average day')).toBeNull();
+    expect(screen.queryByText('Daily average')).toBeNull();
   });
 
   it('keeps yesterday’s figures in the longer periods', async () => {

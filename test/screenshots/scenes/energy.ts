@@ -50,7 +50,7 @@ export const scenes: Scene[] = [
     async prepareScreen({ page }) {
       await openEnergy(page, '7 d');
       await page.getByRole('button', { name: 'All days' }).click();
-      await page.getByText('Part of the day').waitFor();
+      await page.getByText('Not a full day').waitFor();
     },
   },
   {

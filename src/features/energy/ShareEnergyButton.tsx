@@ -4,15 +4,14 @@ import type { ReactElement } from 'react';
 import { createEnergyCsv } from '../../domain/energy/energyCsv';
 import type { EnergySummary } from '../../domain/energy/summary';
 import { useSettings } from '../../state/AppRuntimeContext';
-import { useController } from '../../state/ControllerScope';
+import { useFormatter } from '../../state/ControllerScope';
 import { useShareCsv } from '../../state/useShareCsv';
 import { Button } from '../../ui/Button';
 
-export function ExportButton({ summary }: { summary: EnergySummary }): ReactElement {
-  const { name } = useController();
+export function ShareEnergyButton({ summary }: { summary: EnergySummary }): ReactElement {
+  const formatter = useFormatter();
   const settings = useSettings();
   const { shareCsv, isSharing } = useShareCsv();
-  const dates = new Set([summary.range.firstDate, summary.range.lastDate]);
   return (
     <Button
       variant="secondary"
@@ -21,8 +20,9 @@ export function ExportButton({ summary }: { summary: EnergySummary }): ReactElem
       isLoading={isSharing}
       onPress={() =>
         shareCsv({
-          fileName: `${name} energy ${[...dates].join(' to ')}.csv`,
-          content: createEnergyCsv(summary, settings),
+          subject: 'energy',
+          range: summary.range,
+          content: createEnergyCsv(summary, settings, formatter),
         })
       }
     />
