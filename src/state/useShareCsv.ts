@@ -25,8 +25,6 @@ export function useShareCsv(): { shareCsv: (file: CsvFile) => void; isSharing: b
     mutationFn: ({ subject, range, content }: CsvFile) =>
       fileSharer.shareCsv(`${name} ${subject} ${formatDateRange(range)}.csv`, content),
     onError: () => showToast('Couldn’t share the file', 'error'),
-    // A finished mutation holds `content`, which can be megabytes.
-    gcTime: 0,
   });
   return { shareCsv: mutate, isSharing: isPending };
 }
