@@ -42,7 +42,7 @@ export function LeafOffsetRow(): ReactElement {
       <NumberSheet
         isOpen={isEditing}
         title={TITLE}
-        message="Leaf temperature minus air temperature. It adds leaf VPD to this screen. The controller and its targets keep using air VPD."
+        message="Leaf temperature minus air temperature. It adds leaf VPD here and changes no target."
         label="Offset"
         hint={`Leaves are usually cooler than the air, for example ${formatOffsetInput(TYPICAL_OFFSET_C)}.`}
         limits={{ min: -maxOffset, max: maxOffset, unit: `°${temperatureUnit}` }}

@@ -10,7 +10,7 @@ import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { radius, useTheme } from '../../ui/theme';
+import { radius, spacing, useTheme } from '../../ui/theme';
 
 function formatPercent(percent: number | null): string {
   return percent === null ? MISSING_VALUE : `${percent} %`;
@@ -25,28 +25,32 @@ function ScoreRow({ score, isCurrent }: { score: Score; isCurrent: boolean }): R
   const periods = Object.entries({ Day: getInRangePercent(day), Night: getInRangePercent(night) })
     .filter(([, periodPercent]) => periodPercent !== null)
     .map(([name, periodPercent]) => `${name} ${formatPercent(periodPercent)}`);
-  const details = periods.join(' · ') || 'Nothing to compare';
+  const details = periods.length > 0 ? periods : ['Nothing to compare'];
   return (
     <Stack
       accessible
-      aria-label={`${reading.label}: ${formatPercent(percent)} in range. ${details}`}
+      aria-label={`${reading.label}: ${formatPercent(percent)} in range. ${details.join(', ')}`}
       gap="xs"
     >
-      <Row gap="sm">
-        <Icon icon={icon} color={hue} size={18} />
-        <Text weight="semibold" style={styles.label}>
-          {reading.label}
-        </Text>
-        <Text weight="bold" color={isCurrent ? 'text' : 'textMuted'} style={styles.percent}>
+      <Row wrap justify="space-between" style={styles.line}>
+        <Row gap="sm" style={styles.label}>
+          <Icon icon={icon} color={hue} size={18} />
+          <Text weight="semibold">{reading.label}</Text>
+        </Row>
+        <Text weight="bold" color={isCurrent ? 'text' : 'textMuted'}>
           {formatPercent(percent)}
         </Text>
       </Row>
       <View style={[styles.track, { backgroundColor: colors.surfaceRaised }]}>
         <View style={[styles.fill, { width: `${percent ?? 0}%`, backgroundColor: colors[hue] }]} />
       </View>
-      <Text variant="caption" color="textMuted">
-        {details}
-      </Text>
+      <Row wrap style={styles.line}>
+        {details.map((detail) => (
+          <Text key={detail} variant="caption" color="textMuted">
+            {detail}
+          </Text>
+        ))}
+      </Row>
     </Stack>
   );
 }
@@ -65,8 +69,8 @@ export function TimeInRangeCard({ scores, isCurrent }: { scores: Score[]; isCurr
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
-  percent: { flexShrink: 0 },
+  line: { columnGap: spacing.md },
+  label: { maxWidth: '100%' },
   track: { height: 6, marginTop: 2, borderRadius: radius.pill },
   fill: { flex: 1, borderRadius: radius.pill },
 });

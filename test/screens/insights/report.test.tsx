@@ -36,7 +36,7 @@ describe('Insights report', () => {
   it('shows time in range for day and night', async () => {
     await renderInsights();
 
-    expect(screen.getByLabelText('Soil, pot 1: 100 % in range. Day 100 % · Night 100 %')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Soil, pot 1: 100 % in range. Day 100 %, Night 100 %')).toBeOnTheScreen();
   });
 
   it.each([
