@@ -64,6 +64,7 @@ export function NumberSheet({
         label={label}
         unit={limits.unit}
         hint={hint}
+        isSigned={limits.min < 0}
         isInteger={limits.isInteger}
         autoFocus
         onSubmitEditing={() => void submitForm()}
