@@ -103,7 +103,7 @@ const listScenes = [
     definitions: [SEEDLING_SHELF],
   }),
   createScene('rules-loading', ({ page }) => page.getByLabel('Loading rules').waitFor(), {
-    prepareSimulators: ({ simulator }) => simulator.faults.setLatency(HOUR_MS, '/rules'),
+    prepareSimulators: ({ simulator }) => simulator.faults.dropNextResponse('/rules'),
   }),
   createScene('rules-error', ({ page }) => page.getByText('Couldn’t load the rules').waitFor(), {
     prepareSimulators: ({ simulator }) => failRequests(simulator, (url) => url.includes('/rules')),
