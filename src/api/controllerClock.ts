@@ -1,7 +1,8 @@
 import type { Sensor } from '../domain/sensor';
 import { MINUTE_MS } from '../domain/time';
 
-const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+/** A smaller difference between the two clocks is not corrected. */
+export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const EARLIEST_PLAUSIBLE_MS = Date.UTC(2020, 0, 1);
 /** After a longer pause, a newer timestamp may come from a sensor that has since stopped reporting. */
 const MAX_CONSECUTIVE_POLL_GAP_MS = MINUTE_MS;

@@ -1,8 +1,7 @@
 import type { ControllerAddress } from '../domain/controller';
 import type { Fetch, FetchResponse } from '../platform/fetch';
+import { MAX_FIELD_ERROR_COUNT, MAX_JSON_VALUE_COUNT, MAX_RESPONSE_BYTES, MAX_TEXT_LENGTH } from './limits';
 import { RequestError, type RequestFailure } from './requestError';
-
-const MAX_RESPONSE_BYTES = 8 * 1024 * 1024;
 
 export interface HttpRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -36,7 +35,23 @@ async function readText({ body }: FetchResponse): Promise<string> {
   return text + decoder.decode();
 }
 
+/** `JSON.parse` needs up to 50 bytes per value, so 8 MB of `[{},{},…]` would take over 100 MB. */
+function hasTooManyValues(text: string): boolean {
+  if (text.length <= MAX_JSON_VALUE_COUNT) {
+    return false;
+  }
+  const valueStartPattern = /[,[{]/g;
+  let valueCount = 0;
+  while (valueCount <= MAX_JSON_VALUE_COUNT && valueStartPattern.test(text)) {
+    valueCount += 1;
+  }
+  return valueCount > MAX_JSON_VALUE_COUNT;
+}
+
 function parseJson(text: string): unknown {
+  if (hasTooManyValues(text)) {
+    throw new RequestError({ kind: 'unexpectedResponse' });
+  }
   try {
     return text.trim() === '' ? undefined : JSON.parse(text);
   } catch {
@@ -46,8 +61,13 @@ function parseJson(text: string): unknown {
 
 function parseFieldErrors(text: string): Record<string, string> {
   try {
-    const entries = Object.entries((JSON.parse(text) as { errors: object }).errors);
-    return Object.fromEntries(entries.filter(([, message]) => typeof message === 'string'));
+    const entries = Object.entries((parseJson(text) as { errors: object }).errors);
+    return Object.fromEntries(
+      entries
+        .filter(([, message]) => typeof message === 'string')
+        .slice(0, MAX_FIELD_ERROR_COUNT)
+        .map(([field, message]) => [field, message.slice(0, MAX_TEXT_LENGTH)]),
+    );
   } catch {
     return {};
   }

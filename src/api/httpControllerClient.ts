@@ -1,6 +1,7 @@
 import type { ChannelCommand } from '../domain/channel';
 import type { ControllerClient } from './controllerClient';
 import { ControllerClock } from './controllerClock';
+import { isBoundedNumber } from './limits';
 import { parseChannels, parseCommandResponse } from './parseChannels';
 import { parseEnergy } from './parseEnergy';
 import { parseHistory } from './parseHistory';
@@ -60,7 +61,11 @@ export function createHttpControllerClient(
 
     async getEnergy(range, options) {
       const query = new URLSearchParams({ from: range.firstDate, to: range.lastDate });
-      return parseEnergy(await transport.sendRead(`energy?${query}`, options), range);
+      const records = parseEnergy(await transport.sendRead(`energy?${query}`, options), range);
+      if (!records.every(({ kWh, runtimeMin }) => isBoundedNumber(kWh ?? 0) && isBoundedNumber(runtimeMin))) {
+        throw new RequestError({ kind: 'unexpectedResponse' });
+      }
+      return records;
     },
 
     profiles: createRecordCollection(transport, {

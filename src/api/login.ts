@@ -4,7 +4,7 @@ import type { ControllerAddress } from '../domain/controller';
 import type { Fetch } from '../platform/fetch';
 import { runWithDeadline } from './deadline';
 import { sendHttpRequest } from './http';
-import { lenientText, parseBody, requiredText } from './schemaFields';
+import { lenientText, parseBody, requiredId, requiredText } from './schemaFields';
 
 export interface LoginResult {
   token: string;
@@ -15,7 +15,7 @@ export interface LoginResult {
 const loginSchema = yup.object({
   // The token goes into a header, so it must be printable ASCII.
   token: requiredText.matches(/^[!-~]+$/),
-  serial: requiredText,
+  serial: requiredId,
   fw: lenientText,
 });
 

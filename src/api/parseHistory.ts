@@ -1,6 +1,7 @@
 import type { Series } from '../domain/series';
 import { convertToCelsius } from '../domain/temperature';
 import type { TimeRange } from '../domain/time';
+import { isBoundedNumber } from './limits';
 
 interface ParseHistoryOptions {
   /** On the phone's clock. */
@@ -14,15 +15,15 @@ interface HistoryPoint {
   value: number;
 }
 
-// Bound once, which saves two global lookups per point.
-const isFiniteNumber = Number.isFinite;
+// Bound once, which saves two lookups per point.
+const isValidValue = isBoundedNumber;
 const parseDate = Date.parse;
 
 const TIMESTAMP_WITHOUT_ZONE_PATTERN = /[T ][\d:.]+$/;
 
 function isHistoryPoint(point: unknown): point is HistoryPoint {
   const candidate = point as Partial<HistoryPoint> | null | undefined;
-  return typeof candidate?.t === 'string' && isFiniteNumber(candidate.value);
+  return typeof candidate?.t === 'string' && isValidValue(candidate.value);
 }
 
 /** Returns NaN for invalid text. A timestamp without a zone is UTC. */

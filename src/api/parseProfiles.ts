@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 
 import { PHASES, type Profile } from '../domain/profile';
+import { MAX_SCHEDULE_ENTRY_COUNT } from './limits';
 import {
   createEnumField,
   lenientText,
@@ -23,7 +24,13 @@ const profileSchema = yup.object({
   ...recordFields,
   name: lenientText,
   phase: createEnumField(PHASES, 'Custom'),
-  lightSchedule: yup.array(scheduleEntrySchema).required(),
+  // A transform, because `max` is checked only after every entry has been parsed.
+  lightSchedule: yup
+    .array(scheduleEntrySchema)
+    .transform((value: unknown) =>
+      Array.isArray(value) && value.length <= MAX_SCHEDULE_ENTRY_COUNT ? value : null,
+    )
+    .required(),
   tempDayC: requiredNumber,
   tempNightC: requiredNumber,
   humDay: requiredNumber,

@@ -2,32 +2,51 @@ import { DateTime } from 'luxon';
 import * as yup from 'yup';
 
 import { TIME_OF_DAY_PATTERN } from '../domain/timeWindow';
+import { isBoundedNumber, MAX_RECORD_COUNT, MAX_TEXT_LENGTH } from './limits';
 import { RequestError } from './requestError';
 
 // A required field invalidates the response. A lenient field falls back to null or empty text.
 
 export const requiredText = yup.string().strict().required();
-export const requiredNumber = yup.number().strict().required().test(Number.isFinite);
+export const requiredNumber = yup
+  .number()
+  .strict()
+  .required()
+  .test((value) => isBoundedNumber(value));
 export const requiredBoolean = yup.boolean().strict().required();
 export const requiredTimeOfDay = requiredText.matches(TIME_OF_DAY_PATTERN);
 
+/** `.` and `..` would address another resource, and `encodeURIComponent` throws on a lone surrogate. */
+function isUsableInPath(id: string): boolean {
+  try {
+    return !/^\.\.?$/.test(encodeURIComponent(id));
+  } catch {
+    return false;
+  }
+}
+
+export const requiredId = requiredText.max(MAX_TEXT_LENGTH).test(isUsableInPath);
+
 export const lenientText = yup
   .mixed<string>()
-  .transform((value: unknown) => (typeof value === 'string' ? value : ''))
+  .transform((value: unknown) => (typeof value === 'string' ? value.slice(0, MAX_TEXT_LENGTH) : ''))
   .default('');
 
 export const lenientNumber = yup
   .mixed<number>()
-  .transform((value: unknown) => (Number.isFinite(value) ? value : null))
+  .transform((value: unknown) => (isBoundedNumber(value) ? value : null))
   .nullable()
   .default(null);
 
-/** Parses an ISO timestamp into epoch milliseconds. A timestamp without a zone is UTC. */
+/**
+ * Parses an ISO timestamp into epoch milliseconds. A timestamp without a zone is UTC. The year has four digits,
+ * so that adding a clock offset stays within the range of `Date`.
+ */
 export const lenientTimestamp = yup
   .mixed<number>()
   .transform((value: unknown) => {
     const dateTime = typeof value === 'string' ? DateTime.fromISO(value, { zone: 'utc' }) : null;
-    return dateTime?.isValid ? dateTime.toMillis() : null;
+    return dateTime?.isValid && dateTime.year >= 0 && dateTime.year <= 9999 ? dateTime.toMillis() : null;
   })
   .nullable()
   .default(null);
@@ -50,14 +69,14 @@ export function parseBody<Result>(schema: yup.Schema<Result>, body: unknown): Re
   }
 }
 
-export function parseList<Item>(itemSchema: yup.Schema<Item>, body: unknown): Item[] {
-  if (!Array.isArray(body)) {
+function parseList<Item>(itemSchema: yup.Schema<Item>, body: unknown): Item[] {
+  if (!Array.isArray(body) || body.length > MAX_RECORD_COUNT) {
     throw new RequestError({ kind: 'unexpectedResponse' });
   }
   return body.map((item) => parseBody(itemSchema, item));
 }
 
-export const recordFields = { id: requiredText, controllerId: lenientText };
+export const recordFields = { id: requiredId, controllerId: lenientText };
 
 /** Parses records with unique ids that belong to the controller with `serial`. */
 export function parseRecords<Item extends { id: string; controllerId: string }>(
