@@ -23,7 +23,8 @@ export interface Sample {
 
 /** Drops samples outside the trend window, and adds the sensor's value at most once per sample interval. */
 export function appendSample(samples: Sample[], sensor: Sensor, nowMs: number): Sample[] {
-  const recentSamples = samples.filter(({ timeMs }) => timeMs >= nowMs - TREND_WINDOW_MS);
+  // After the phone's clock is set back, a sample in the future would block new ones.
+  const recentSamples = samples.filter(({ timeMs }) => timeMs >= nowMs - TREND_WINDOW_MS && timeMs <= nowMs);
   const value = getValidValue(sensor);
   const lastTimeMs = recentSamples.at(-1)?.timeMs ?? -Infinity;
   if (value === null || sensor.updatedAtMs === null || sensor.updatedAtMs - lastTimeMs < SAMPLE_INTERVAL_MS) {

@@ -47,6 +47,7 @@ export class ChannelCommands {
     command: ChannelCommand,
     previousState: CommandState | undefined,
   ): Promise<CommandOutcome> {
+    const sentAtMs = Date.now();
     try {
       const response = await this.client.sendCommand(channel.id, command);
       const confirmedChannel = response ?? applyConfirmedCommand(channel, command, Date.now());
@@ -59,7 +60,7 @@ export class ChannelCommands {
     } catch (error) {
       const failure = getRequestFailure(error);
       if (isOutcomeUnknown(failure)) {
-        this.updateChannel(channel.id, { phase: 'unknown', command, previousChannel: channel });
+        this.updateChannel(channel.id, { phase: 'unknown', command, previousChannel: channel, sentAtMs });
         return 'unknown';
       }
       // A failed command does not resolve the unknown outcome of the one before it.

@@ -1,6 +1,16 @@
+import { MAX_CLOCK_SKEW_MS } from '../../api/controllerClock';
 import type { RequestFailure } from '../../api/requestError';
 import type { Channel, ChannelCommand } from '../../domain/channel';
 import { MINUTE_MS } from '../../domain/time';
+
+/** The uncorrected clock skew, and the time that a request can take to arrive. */
+const OVERRIDE_END_TOLERANCE_MS = MAX_CLOCK_SKEW_MS + MINUTE_MS;
+
+interface UnconfirmedCommand {
+  command: ChannelCommand;
+  previousChannel: Channel;
+  sentAtMs: number;
+}
 
 /** What the app knows about a channel beyond its last confirmed record. */
 export type CommandState =
@@ -8,9 +18,9 @@ export type CommandState =
   /** The controller refused the command, or it was never sent. */
   | { phase: 'failed'; command: ChannelCommand; failure: RequestFailure }
   /** The response was lost, and no poll has read the channel back yet. */
-  | { phase: 'unknown'; command: ChannelCommand; previousChannel: Channel }
+  | ({ phase: 'unknown' } & UnconfirmedCommand)
   /** The response was lost, and the read-back does not show the command. */
-  | { phase: 'notApplied'; command: ChannelCommand; previousChannel: Channel }
+  | ({ phase: 'notApplied' } & UnconfirmedCommand)
   /** The controller accepted a release, and no poll has read the channel back yet. */
   | { phase: 'released' }
   /** The channel is still Manual after a release. */
@@ -18,15 +28,23 @@ export type CommandState =
   /** A relay is still on after its override ended. */
   | { phase: 'stillOn' };
 
-function isCommandApplied(command: ChannelCommand, channel: Channel, previousChannel: Channel): boolean {
+function isCommandApplied(
+  { command, previousChannel, sentAtMs }: UnconfirmedCommand,
+  channel: Channel,
+): boolean {
   if (command.type === 'release') {
     return channel.mode !== 'Manual';
   }
   const hasOutput = channel.on === command.on && (command.level === null || channel.level === command.level);
-  // The end time tells this override from an earlier one with the same output.
-  return (
-    hasOutput && channel.mode === 'Manual' && channel.overrideUntilMs !== previousChannel.overrideUntilMs
-  );
+  // The end time tells this override from an earlier one with the same output. A changed end time is not
+  // enough: an earlier unconfirmed command or a new clock offset changes it too.
+  const endMs = channel.overrideUntilMs;
+  const expectedEndMs = sentAtMs + command.overrideMin * MINUTE_MS;
+  const hasEndTime =
+    endMs !== null &&
+    endMs !== previousChannel.overrideUntilMs &&
+    Math.abs(endMs - expectedEndMs) <= OVERRIDE_END_TOLERANCE_MS;
+  return hasOutput && channel.mode === 'Manual' && hasEndTime;
 }
 
 function isRelayRunningAutomatically({ kind, on, mode }: Channel): boolean {
@@ -52,7 +70,7 @@ export function reconcileCommandState(
       return idleState ?? state;
     case 'unknown':
     case 'notApplied':
-      if (isCommandApplied(state.command, channel, state.previousChannel)) {
+      if (isCommandApplied(state, channel)) {
         return idleState;
       }
       return idleState ?? (state.phase === 'unknown' ? { ...state, phase: 'notApplied' } : state);
