@@ -156,7 +156,7 @@ export const ENDPOINTS: Record<string, Endpoint> = {
       const summary = summarizeEnergy({ records, range: DATES, channels: [], lightSchedule: [] });
       return [
         summary.days.map(({ date }) => formatter.formatIsoDate(date)),
-        createEnergyCsv(summary, { energyPrice: 30, currency: 'EUR' }),
+        createEnergyCsv(summary, { energyPrice: 30, currency: 'EUR' }, formatter),
       ];
     },
   },

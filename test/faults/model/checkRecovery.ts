@@ -46,7 +46,7 @@ async function checkScreenMatchesController(world: ModelWorld, screen: ModelScre
   );
   if (world.sequence.collection === 'profiles') {
     // Profiles are not polled. The app refetches them once a minute.
-    void screen.listObserver.refetch();
+    screen.refetchList();
     await advanceClock(0);
   }
   expect(screen.readFacts()).toEqual(screen.controller.readFacts());

@@ -25,7 +25,7 @@ interface ScreenOptions {
 export class ModelScreen {
   readonly controller: ObservedController;
   readonly session: ControllerSession;
-  readonly listObserver;
+  private readonly listObserver;
   /** By subject: the history index of the latest confirmed write. Nothing older may be shown. */
   private readonly confirmedIndexes = new Map<string, number>();
 
@@ -55,6 +55,18 @@ export class ModelScreen {
       this.session.addViewer(),
     ];
     return () => cleanUps.forEach((cleanUp) => cleanUp());
+  }
+
+  /** Pull to refresh. */
+  refresh(): void {
+    void this.session.refresh();
+    this.refetchList();
+  }
+
+  refetchList(): void {
+    if (this.getListOptions().enabled) {
+      void this.listObserver.refetch();
+    }
   }
 
   createWriter(): ModelWriter {

@@ -39,6 +39,7 @@ const ACTIONS: Record<ActionName, Action> = {
       world.startAction(world.records.applyProfile(screen, choice));
     }
   },
+  refreshScreen: (_world, screen) => screen.refresh(),
   switchController: ({ phone }, { controller }) => phone.switchController(controller.id === 'A' ? 'B' : 'A'),
   removeController({ phone, records }, screen) {
     if (records.editor?.screen === screen) {

@@ -18,6 +18,7 @@ const ACTION_WEIGHTS = {
   changeAndSaveAgain: 4,
   deleteRecord: 2,
   applyProfile: 2,
+  refreshScreen: 4,
   switchController: 2,
   removeController: 1,
   reconnect: 3,
@@ -52,26 +53,55 @@ export function chooseItem<Item>(items: readonly Item[], choice: number): Item |
   return items[choice % items.length];
 }
 
-const actionNames = Object.entries(ACTION_WEIGHTS).flatMap(([name, weight]) =>
-  Array<ActionName>(weight).fill(name as ActionName),
-);
+function createSequenceArbitrary(
+  actions: ActionName[],
+  faults: fc.Arbitrary<FaultPlan>,
+): fc.Arbitrary<Sequence> {
+  const weightedActions = actions.flatMap((action) => Array<ActionName>(ACTION_WEIGHTS[action]).fill(action));
+  const step = fc.record<Step>(
+    {
+      action: fc.constantFrom(...weightedActions),
+      // Often 0, so that successive steps concern the same channel or record.
+      choice: fc.oneof(fc.constant(0), fc.nat(59)),
+      waitMs: fc.constantFrom(0, 0, 10, 100, 100, 500, 500, 1500, 4100, 9 * SECOND_MS),
+    },
+    { noNullPrototype: true },
+  );
+  return fc.record<Sequence>(
+    {
+      collection: fc.constantFrom('profiles', 'rules'),
+      isLockEnabled: fc.boolean(),
+      steps: fc.array(step, { maxLength: 20, size: 'max' }),
+      faults,
+    },
+    { noNullPrototype: true },
+  );
+}
 
-const stepArbitrary = fc.record<Step>(
-  {
-    action: fc.noBias(fc.constantFrom(...actionNames)),
-    // Often 0, so that successive steps concern the same channel or record.
-    choice: fc.oneof(fc.constant(0), fc.nat(59)),
-    waitMs: fc.constantFrom(0, 0, 10, 100, 100, 500, 500, 1500, 4100, 9 * SECOND_MS),
-  },
-  { noNullPrototype: true },
-);
+// Among all actions, a race between two requests for one channel or record is rare, so half of the sequences
+// use a few actions and no fault that ends the session.
+const racingFaults = createFaultPlanArbitrary(['status401', 'status422']);
 
-export const sequenceArbitrary = fc.record<Sequence>(
+export const sequenceArbitrary = fc.oneof(
   {
-    collection: fc.constantFrom('profiles', 'rules'),
-    isLockEnabled: fc.boolean(),
-    steps: fc.array(stepArbitrary, { maxLength: 20, size: 'max' }),
-    faults: createFaultPlanArbitrary(),
+    weight: 2,
+    arbitrary: createSequenceArbitrary(
+      Object.keys(ACTION_WEIGHTS) as ActionName[],
+      createFaultPlanArbitrary(),
+    ),
   },
-  { noNullPrototype: true },
+  {
+    weight: 1,
+    arbitrary: createSequenceArbitrary(
+      ['turnOn', 'release', 'refreshScreen', 'setControllerClock'],
+      racingFaults,
+    ),
+  },
+  {
+    weight: 1,
+    arbitrary: createSequenceArbitrary(
+      ['createRecord', 'editRecord', 'changeAndSaveAgain', 'applyProfile', 'refreshScreen'],
+      racingFaults,
+    ),
+  },
 );
