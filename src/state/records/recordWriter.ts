@@ -25,9 +25,7 @@ export class RecordWriter<Draft extends NamedDraft, Item extends StoredRecord<Dr
   createRecord(draft: Draft): Promise<WriteResult> {
     return this.gateway.runWithFreshItems((items) => {
       // A name alone could belong to a record from another phone, which must not be overwritten.
-      const createdItem = items.find((item) =>
-        this.unconfirmedDrafts.some((unconfirmedDraft) => this.matchesDraft(item, unconfirmedDraft)),
-      );
+      const createdItem = items.find((item) => this.matchesUnconfirmedDraft(item));
       return this.saveDraft(draft, createdItem, items);
     });
   }
@@ -93,11 +91,12 @@ export class RecordWriter<Draft extends NamedDraft, Item extends StoredRecord<Dr
   private async sendCreate(draft: Draft): Promise<WriteResult> {
     const result = await this.gateway.sendWrite({
       send: () => this.gateway.collection.create(draft),
-      // When the OS sends a POST twice, the app may see only the refusal of the second one.
       isApplied: (items, failure) =>
-        items.some((item) =>
-          isOutcomeUnknown(failure) ? isSameName(item.name, draft.name) : this.matchesDraft(item, draft),
-        ),
+        // When the OS sends a POST twice, the app may see only the refusal of the second one.
+        items.some((item) => this.matchesDraft(item, draft)) ||
+        // The controller may normalize values, so the name suffices, unless an earlier draft has arrived late.
+        (isOutcomeUnknown(failure) &&
+          items.some((item) => isSameName(item.name, draft.name) && !this.matchesUnconfirmedDraft(item))),
     });
     // A controller that allows equal names holds both copies of such a POST.
     const [, resentItem] = this.gateway.getCachedItems().filter((item) => this.matchesDraft(item, draft));
@@ -117,6 +116,10 @@ export class RecordWriter<Draft extends NamedDraft, Item extends StoredRecord<Dr
       isApplied: (items) => items.some((item) => item.id === id && this.matchesDraft(item, draft)),
       updateItems: (items) => items.map((item) => (item.id === id ? { ...item, ...draft } : item)),
     });
+  }
+
+  private matchesUnconfirmedDraft(item: Item): boolean {
+    return this.unconfirmedDrafts.some((draft) => this.matchesDraft(item, draft));
   }
 
   private matchesDraft(item: Item, draft: Draft): boolean {
