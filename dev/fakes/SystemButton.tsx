@@ -5,18 +5,16 @@ import { useSystemColors } from './useSystemColors';
 
 interface SystemButtonProps {
   label: string;
-  isDisabled?: boolean;
   onPress(): void;
 }
 
-export function SystemButton({ label, isDisabled = false, onPress }: SystemButtonProps): ReactElement {
+export function SystemButton({ label, onPress }: SystemButtonProps): ReactElement {
   const colors = useSystemColors();
   return (
     <Pressable
       role="button"
-      disabled={isDisabled}
       onPress={onPress}
-      style={({ pressed }) => [styles.button, (pressed || isDisabled) && styles.dimmed]}
+      style={({ pressed }) => [styles.button, pressed && styles.dimmed]}
     >
       <Text style={[styles.label, { color: colors.tint }]}>{label}</Text>
     </Pressable>

@@ -1,21 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, Text, TextInput, View } from 'react-native';
+import { StyleSheet, Text, TextInput } from 'react-native';
 
-import { SystemButton } from './SystemButton';
+import type { TimePickerProps } from '../../src/platform/pickers';
 import { useSystemColors } from './useSystemColors';
 
-interface TextPickerProps {
-  label: string;
+interface TextPickerProps extends TimePickerProps {
   formatHint: string;
-  value: string;
   /** Returns the normalized value, or `null` when `text` is invalid. */
   parseValue(text: string): string | null;
-  onConfirm(value: string): void;
-  onDismiss(): void;
 }
 
 /** The input's accessible name is `label` plus " picker", which distinguishes it from the field that opened it. */
 export function TextPicker({
+  Sheet,
   label,
   formatHint,
   value,
@@ -34,28 +31,22 @@ export function TextPicker({
   }
 
   return (
-    <View style={[styles.panel, { backgroundColor: colors.panel }]}>
-      <Text style={[styles.hint, { color: colors.text }]}>{`${label} (${formatHint})`}</Text>
+    <Sheet title={label} onDone={confirmValue} onClose={onDismiss}>
       <TextInput
         aria-label={`${label} picker`}
         autoFocus
         selectTextOnFocus
-        value={text}
+        defaultValue={value}
         onChangeText={setText}
         onSubmitEditing={confirmValue}
-        style={[styles.input, { color: colors.text, backgroundColor: colors.field }]}
+        style={[styles.input, { color: colors.text, backgroundColor: colors.panel }]}
       />
-      <View style={styles.actions}>
-        <SystemButton label="Cancel" onPress={onDismiss} />
-        <SystemButton label="Done" isDisabled={parsedValue === null} onPress={confirmValue} />
-      </View>
-    </View>
+      <Text style={[styles.hint, { color: colors.text }]}>{formatHint}</Text>
+    </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { borderRadius: 14, padding: 8, gap: 8 },
-  hint: { fontSize: 13, textAlign: 'center' },
-  input: { minHeight: 48, borderRadius: 10, fontSize: 22, textAlign: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  hint: { marginTop: 8, fontSize: 13 },
+  input: { width: '70%', minHeight: 48, borderRadius: 10, fontSize: 22, textAlign: 'center' },
 });

@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { TimeOfDay } from '../domain/timeWindow';
 import { usePlatformServices } from '../platform/PlatformServicesContext';
 import type { FieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
+import { PickerSheet } from './PickerSheet';
 
 export interface TimeFieldProps extends FieldProps {
   value: TimeOfDay | null;
@@ -36,7 +36,7 @@ export function TimeField({
   );
 
   return (
-    <View>
+    <>
       <PickerField
         {...field}
         valueText={value === null ? undefined : formatTime(value)}
@@ -46,6 +46,7 @@ export function TimeField({
       />
       {isOpen && (
         <TimePicker
+          Sheet={PickerSheet}
           label={field.label}
           value={value ?? initialTime}
           onConfirm={(time) => {
@@ -55,6 +56,6 @@ export function TimeField({
           onDismiss={() => setIsOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -46,6 +46,7 @@ export function ActiveProfileCard({ profile }: { profile: Profile }): ReactEleme
   const nowMs = useNow(10 * SECOND_MS);
   const isOnline = useLiveState(({ status }) => status === 'Online');
   const isNarrow = useIsNarrowLayout(MIN_SINGLE_ROW_WIDTH);
+  const hasIcon = !useIsNarrowLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const { icon, color } = PHASE_APPEARANCE[profile.phase];
@@ -74,9 +75,9 @@ export function ActiveProfileCard({ profile }: { profile: Profile }): ReactEleme
         onPress={() => setIsSheetOpen(true)}
       >
         <Row gap="md">
-          <IconBadge icon={icon} color={isOnline ? color : 'textMuted'} />
+          {hasIcon && <IconBadge icon={icon} color={isOnline ? color : 'textMuted'} />}
           <Stack flex={1}>
-            <Text variant="heading" color={textColor} numberOfLines={2}>
+            <Text variant="heading" color={textColor}>
               {profile.name}
             </Text>
             <Text variant="caption" color="textMuted">
@@ -95,7 +96,7 @@ export function ActiveProfileCard({ profile }: { profile: Profile }): ReactEleme
       </Card>
       {isSheetOpen && (
         <PhaseStartSheet
-          phase={profile.phase}
+          profile={profile}
           startDate={startDate}
           nowMs={nowMs}
           onClose={() => setIsSheetOpen(false)}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import type { Phase } from '../../domain/profile';
+import type { Profile } from '../../domain/profile';
+import { observeActiveProfile } from '../../domain/profileObservation';
 import { getIsoDate, type IsoDate } from '../../domain/time';
 import { usePlatformServices } from '../../platform/PlatformServicesContext';
 import { useAppRuntime } from '../../state/AppRuntimeContext';
@@ -8,19 +9,20 @@ import { useController, useFormatter } from '../../state/ControllerScope';
 import { updateController } from '../../state/controllersStore';
 import { useReportedSave } from '../../state/useReportedSave';
 import { PickerField } from '../../ui/PickerField';
+import { PickerSheet } from '../../ui/PickerSheet';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 
 const FIELD_LABEL = 'Start date';
 
 interface PhaseStartSheetProps {
-  phase: Phase;
+  profile: Profile;
   startDate: IsoDate | null;
   nowMs: number;
   onClose(): void;
 }
 
-export function PhaseStartSheet({ phase, startDate, nowMs, onClose }: PhaseStartSheetProps): ReactElement {
+export function PhaseStartSheet({ profile, startDate, nowMs, onClose }: PhaseStartSheetProps): ReactElement {
   const { DatePicker } = usePlatformServices();
   const { controllersStore } = useAppRuntime();
   const { id, timeZone } = useController();
@@ -32,7 +34,10 @@ export function PhaseStartSheet({ phase, startDate, nowMs, onClose }: PhaseStart
   async function saveStartDate(phaseStartDate: IsoDate): Promise<void> {
     setIsPickerOpen(false);
     const write = updateController(controllersStore, id, ({ profileObservation }) => ({
-      profileObservation: profileObservation && { ...profileObservation, phaseStartDate },
+      profileObservation: {
+        ...observeActiveProfile(profileObservation, profile, { nowMs, timeZone }),
+        phaseStartDate,
+      },
     }));
     if (await reportSave(write)) {
       onClose();
@@ -40,7 +45,7 @@ export function PhaseStartSheet({ phase, startDate, nowMs, onClose }: PhaseStart
   }
 
   return (
-    <Sheet title={`${phase} phase`} onClose={onClose}>
+    <Sheet title={`${profile.phase} phase`} onClose={onClose}>
       <Text color="textMuted">
         The Dashboard counts the days from this date. The count restarts when you apply a profile of another
         phase.
@@ -58,6 +63,7 @@ export function PhaseStartSheet({ phase, startDate, nowMs, onClose }: PhaseStart
       />
       {isPickerOpen && (
         <DatePicker
+          Sheet={PickerSheet}
           label={FIELD_LABEL}
           value={startDate ?? today}
           maxDate={today}

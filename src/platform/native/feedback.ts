@@ -10,6 +10,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { Haptics, Toaster } from '../device';
 
+// Only iOS applies these. Android shows every burnt toast for its short duration.
 const TOAST_DURATION_SECONDS = { success: 2, error: 4 };
 
 export const toaster: Toaster = {

@@ -65,6 +65,14 @@ const dashboardScenes: Scene[] = [
     },
   },
   {
+    name: 'dashboard-phase-date-picker',
+    async prepareScreen({ page }) {
+      await page.getByRole('button', { name: /^Profile Basil/ }).click();
+      await page.getByRole('button', { name: 'Start date' }).click();
+      await page.getByRole('button', { name: 'Done' }).waitFor();
+    },
+  },
+  {
     name: 'dashboard-loading',
     prepareSimulators: ({ simulator }) => simulator.faults.setHang(true),
     prepareScreen: ({ page }) => page.getByText('Connecting…').waitFor(),
