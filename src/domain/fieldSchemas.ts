@@ -2,7 +2,7 @@ import * as yup from 'yup';
 
 import { parseDecimal } from './number';
 
-const MAX_NAME_LENGTH = 40;
+export const MAX_NAME_LENGTH = 40;
 
 interface NumberFieldOptions {
   min: number;

@@ -15,6 +15,7 @@ import { FormScreen } from '../../ui/FormScreen';
 import { FormTextField } from '../../ui/FormTextField';
 import { Row } from '../../ui/Row';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { AddressLocationSheet } from './AddressLocationSheet';
 import { ControllerIdentity } from './ControllerIdentity';
 import { popPairingScreens, resetToDashboard } from './exitActions';
 import { createPairFormSchema } from './formSchemas';
@@ -35,7 +36,7 @@ export function PairScreen({ route }: StaticScreenProps<PairingTarget>): ReactEl
   const { showToast } = useAppRuntime();
   const slot = useSlotContents(savedController);
   const savedNames = useSavedControllers().map(({ name }) => name);
-  const { state, pairController, clearFailure } = usePairing(route.params);
+  const { state, pairController, selectLocation, resetPairing } = usePairing(route.params);
   const [isConfirming, setIsConfirming] = useState(false);
   const [isConfirmed, setIsConfirmed] = useState(false);
   // Saving changes the slot and the names, which must not change the text of the closing screen.
@@ -100,7 +101,7 @@ export function PairScreen({ route }: StaticScreenProps<PairingTarget>): ReactEl
           secureTextEntry
           autoFocus
           returnKeyType="go"
-          onChangeText={clearFailure}
+          onChangeText={resetPairing}
           onSubmitEditing={() => submitForm()}
         />
         {!savedController && (
@@ -120,6 +121,14 @@ export function PairScreen({ route }: StaticScreenProps<PairingTarget>): ReactEl
           host={address.host}
           onConfirm={confirmUnencryptedLogin}
           onClose={() => setIsConfirming(false)}
+        />
+      )}
+      {state.status === 'needsLocation' && (
+        <AddressLocationSheet
+          controller={state.controller}
+          address={address}
+          onSelect={selectLocation}
+          onClose={resetPairing}
         />
       )}
     </FormScreen>

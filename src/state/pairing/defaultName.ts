@@ -1,6 +1,5 @@
-import { isSameName } from '../../domain/fieldSchemas';
+import { isSameName, MAX_NAME_LENGTH } from '../../domain/fieldSchemas';
 
-const MAX_NAME_LENGTH = 40;
 const SERIAL_SUFFIX_LENGTH = 4;
 
 /** Returns a name such as "Controller 7F3A", from the end of `serial`. */

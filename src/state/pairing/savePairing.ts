@@ -2,7 +2,6 @@ import isEqual from 'fast-deep-equal';
 
 import type { LoginResult } from '../../api/login';
 import { RequestError } from '../../api/requestError';
-import { isLocalHost } from '../../domain/address';
 import type { ControllerAddress, Location, SavedController } from '../../domain/controller';
 import type { TokenStore } from '../../platform/storage';
 import type { AppRuntime } from '../appRuntime';
@@ -24,6 +23,11 @@ interface Pairing {
   discoveredName?: string;
   timeZone: string;
 }
+
+export type SaveOutcome =
+  | { status: 'paired' }
+  /** Nothing was saved: the serial is `controller`'s, and the address is neither its home nor its remote one. */
+  | { status: 'needsLocation'; controller: SavedController; pairing: Pairing };
 
 interface PairingStores extends Pick<AppRuntime, 'registry' | 'controllersStore'> {
   tokenStore: TokenStore;
@@ -59,15 +63,14 @@ async function saveCredentials(
   session?.updateCredentials({ token });
 }
 
-/** An internet address never replaces the home address. */
-function inferLocation(
+function findLocation(
   { homeAddress, remoteAddress }: SavedController,
   address: ControllerAddress,
-): Location {
+): Location | null {
   if (isEqual(address, homeAddress)) {
     return 'Home';
   }
-  return isEqual(address, remoteAddress) || !isLocalHost(address.host) ? 'Away' : 'Home';
+  return isEqual(address, remoteAddress) ? 'Away' : null;
 }
 
 function createController(pairing: Pairing, existingNames: string[]): SavedController {
@@ -89,17 +92,25 @@ function createController(pairing: Pairing, existingNames: string[]): SavedContr
 }
 
 /** Adds the controller, or updates the record that has its serial, and makes it active. */
-export async function savePairing(stores: PairingStores, pairing: Pairing): Promise<void> {
+export async function savePairing(
+  stores: PairingStores,
+  pairing: Pairing,
+  selectedLocation?: Location,
+): Promise<SaveOutcome> {
   const state = stores.controllersStore.getState();
   const controller = findController(state, pairing.login.serial);
-  if (controller) {
-    const location = inferLocation(controller, pairing.address);
-    await saveCredentials(stores, pairing, location, { location, name: pairing.name || controller.name });
-    await setActiveController(stores.controllersStore, controller.id);
-  } else {
+  if (!controller) {
     const existingNames = state.controllers.map(({ name }) => name);
     await stores.registry.addController(createController(pairing, existingNames), pairing.login.token);
+    return { status: 'paired' };
   }
+  const location = selectedLocation ?? findLocation(controller, pairing.address);
+  if (location === null) {
+    return { status: 'needsLocation', controller, pairing };
+  }
+  await saveCredentials(stores, pairing, location, { location, name: pairing.name || controller.name });
+  await setActiveController(stores.controllersStore, controller.id);
+  return { status: 'paired' };
 }
 
 /** Replaces the token and the address in `slot`. Rejects, and saves nothing, when the serial differs. */
@@ -107,9 +118,10 @@ export async function savePairingInSlot(
   stores: PairingStores,
   pairing: Pairing,
   slot: AddressSlot,
-): Promise<void> {
+): Promise<SaveOutcome> {
   if (pairing.login.serial !== slot.id) {
     throw new RequestError({ kind: 'differentController' });
   }
   await saveCredentials(stores, pairing, slot.location);
+  return { status: 'paired' };
 }

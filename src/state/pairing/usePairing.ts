@@ -3,11 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 import { requestLogin } from '../../api/login';
 import { getRequestFailure, isConnectionFailure, type RequestFailure } from '../../api/requestError';
 import { isLocalHost } from '../../domain/address';
-import type { ControllerAddress } from '../../domain/controller';
+import type { ControllerAddress, Location } from '../../domain/controller';
 import { usePlatformServices } from '../../platform/PlatformServicesContext';
 import { useAppRuntime } from '../AppRuntimeContext';
 import { StorageError } from '../storage/storageError';
-import { savePairing, savePairingInSlot, type AddressSlot } from './savePairing';
+import { savePairing, savePairingInSlot, type AddressSlot, type SaveOutcome } from './savePairing';
 
 export type PairingTarget = {
   address: ControllerAddress;
@@ -18,7 +18,8 @@ export type PairingTarget = {
 
 export type PairingFailure = RequestFailure | { kind: 'localNetworkDenied' } | { kind: 'storage' };
 
-type PairingState = { status: 'idle' | 'pending' | 'paired' } | { status: 'failed'; failure: PairingFailure };
+type PairingState =
+  { status: 'idle' | 'pending' } | SaveOutcome | { status: 'failed'; failure: PairingFailure };
 
 export interface PairingInput {
   password: string;
@@ -30,7 +31,9 @@ interface PairingControl {
   state: PairingState;
   /** Does nothing while an attempt is pending, or after one has succeeded. */
   pairController(input: PairingInput): Promise<void>;
-  clearFailure(): void;
+  selectLocation(location: Location): Promise<void>;
+  /** Clears a failure, or discards a login that has no location yet. */
+  resetPairing(): void;
 }
 
 /** Logs in at `address` and saves the result, unless the component unmounts before the login returns. */
@@ -40,6 +43,7 @@ export function usePairing({ address, discoveredName, savedController }: Pairing
   const [state, setState] = useState<PairingState>({ status: 'idle' });
   const isBusyRef = useRef(false);
   const isMountedRef = useRef(false);
+  const stores = { registry, controllersStore, tokenStore };
   const isLocal = isLocalHost(address.host);
 
   useEffect(() => {
@@ -66,32 +70,44 @@ export function usePairing({ address, discoveredName, savedController }: Pairing
     return isDenied ? { kind: 'localNetworkDenied' } : failure;
   }
 
-  async function pairController({ password, name }: PairingInput): Promise<void> {
+  async function runStep(step: () => Promise<PairingState>): Promise<void> {
     if (isBusyRef.current) {
       return;
     }
     isBusyRef.current = true;
     setState({ status: 'pending' });
-    try {
+    const nextState = await step().catch(async (error): Promise<PairingState> => ({
+      status: 'failed',
+      failure: await classifyError(error),
+    }));
+    isBusyRef.current = nextState.status === 'paired';
+    setState(nextState);
+  }
+
+  function pairController({ password, name }: PairingInput): Promise<void> {
+    return runStep(async () => {
       const login = await requestLogin(fetch, address, password);
       if (!isMountedRef.current) {
-        return;
+        return { status: 'idle' };
       }
-      const stores = { registry, controllersStore, tokenStore };
       const pairing = { address, login, name, discoveredName, timeZone: deviceSettings.getRegion().timeZone };
-      await (savedController
+      return savedController
         ? savePairingInSlot(stores, pairing, savedController)
-        : savePairing(stores, pairing));
-      setState({ status: 'paired' });
-    } catch (error) {
-      setState({ status: 'failed', failure: await classifyError(error) });
-      isBusyRef.current = false;
+        : savePairing(stores, pairing);
+    });
+  }
+
+  async function selectLocation(location: Location): Promise<void> {
+    if (state.status === 'needsLocation') {
+      await runStep(() => savePairing(stores, state.pairing, location));
     }
   }
 
-  function clearFailure(): void {
-    setState((current) => (current.status === 'failed' ? { status: 'idle' } : current));
+  function resetPairing(): void {
+    if (!isBusyRef.current) {
+      setState({ status: 'idle' });
+    }
   }
 
-  return { state, pairController, clearFailure };
+  return { state, pairController, selectLocation, resetPairing };
 }

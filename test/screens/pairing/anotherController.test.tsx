@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MAIN_TENT, SEEDLING_SHELF } from '../../../dev/simulator/definitions';
 import { createSimulator } from '../../../dev/simulator/simulator';
+import type { ControllerAddress } from '../../../src/domain/controller';
 import { advanceTime } from '../../support/advanceTime';
 import { getSimulatorAddress } from '../../support/fixture';
 import { renderApp } from '../../support/renderApp';
@@ -47,30 +48,58 @@ describe('pairing a second controller', () => {
 });
 
 describe('pairing a saved serial by hand', () => {
-  it.each([
-    [
-      'updates the home address for a local host',
-      '192.168.1.77',
-      { homeAddress: { host: '192.168.1.77' }, remoteAddress: null, location: 'Home' },
-    ],
-    [
-      'keeps the home address for an internet host',
-      'garden.example.net',
-      {
-        homeAddress: { host: '192.168.1.50' },
-        remoteAddress: { host: 'garden.example.net' },
-        location: 'Away',
-      },
-    ],
-  ])('%s', async (_title, host, expectedFields) => {
-    const app = await renderApp({ savedController: { name: 'Attic' } });
-    app.network.attach({ host, port: 443 }, app.simulator);
+  const HOME_ADDRESS = getSimulatorAddress(0);
+  const VPN_ADDRESS = { protocol: 'http', host: '10.8.0.2', port: 80 } as const;
+
+  async function pairAtHost(host: string, remoteAddress: ControllerAddress | null = null) {
+    const app = await renderApp({ savedController: { name: 'Attic', remoteAddress } });
+    app.network.attach(VPN_ADDRESS, app.simulator);
     await findMoreControllers();
-
-    await enterAddress(`https://${host}`);
+    await enterAddress(host);
     await submitPairForm();
+    return app;
+  }
 
-    expect(await app.getSavedControllers()).toMatchObject([{ name: 'Attic', ...expectedFields }]);
+  it('keeps the home address when a new address is saved as remote', async () => {
+    const app = await pairAtHost(VPN_ADDRESS.host);
+
+    await pressButton(/^Remote address/);
+
+    expect(await app.getSavedControllers()).toMatchObject([
+      { name: 'Attic', homeAddress: HOME_ADDRESS, remoteAddress: VPN_ADDRESS, location: 'Away' },
+    ]);
+  });
+
+  it('replaces the home address when the grower selects it', async () => {
+    const app = await pairAtHost(VPN_ADDRESS.host);
+
+    await pressButton(/^Home address/);
+
+    expect(await app.getSavedControllers()).toMatchObject([
+      { homeAddress: VPN_ADDRESS, remoteAddress: null },
+    ]);
+  });
+
+  it('saves nothing when the question is closed', async () => {
+    const app = await pairAtHost(VPN_ADDRESS.host);
+
+    await pressButton('Close');
+
+    expect(await app.getSavedControllers()).toMatchObject([
+      { homeAddress: HOME_ADDRESS, remoteAddress: null },
+    ]);
+  });
+
+  it('opens the Dashboard without a question at the home address', async () => {
+    await pairAtHost(HOME_ADDRESS.host);
+
+    expect(screen.getByText('Online')).toBeOnTheScreen();
+  });
+
+  it('switches to Away without a question at the remote address', async () => {
+    const app = await pairAtHost(VPN_ADDRESS.host, VPN_ADDRESS);
+
+    expect(await app.getSavedControllers()).toMatchObject([{ homeAddress: HOME_ADDRESS, location: 'Away' }]);
   });
 });
 

@@ -59,6 +59,7 @@ describe('the saved controller', () => {
       {
         ...createSavedController(MAIN_TENT, getSimulatorAddress(0), 'Europe/Berlin'),
         profileObservation: expect.anything(),
+        lastVisitAtMs: expect.any(Number),
       },
     ]);
   });

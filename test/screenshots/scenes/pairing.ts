@@ -180,6 +180,17 @@ export const scenes: Scene[] = [
       await app.page.getByText('Confirm address').waitFor();
     },
   },
+  {
+    name: 'pair-saved-serial',
+    pairedCount: 1,
+    async prepareScreen({ page, addresses }) {
+      await pressButton(page, /switch controller/);
+      await pressButton(page, 'Add controller');
+      await pressButton(page, 'Enter address manually');
+      await submitAddress(page, 'localhost', String(addresses[0]!.port));
+      await submitPassword(page, MAIN_TENT.password, 'Main tent is already paired');
+    },
+  },
   { name: 'pair-again', pairedCount: 1, prepareScreen: openRepairScreen },
   {
     name: 'pair-different-controller',
