@@ -17,6 +17,7 @@ import { Switch } from '../../ui/Switch';
 import { Tag, type TagTone } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { ChannelPromptSheet } from './ChannelPromptSheet';
 import { ChannelStatus } from './ChannelStatus';
 import { useChannelControls } from './useChannelControls';
@@ -37,6 +38,7 @@ export const ChannelCard = memo(function ChannelCard({ channel }: { channel: Cha
   });
   const controls = useChannelControls(channel);
   const notice = useCommandNotice(channel);
+  const isNarrow = useIsNarrowLayout();
 
   const { label, mode } = channel;
   const { icon, color } = CHANNEL_APPEARANCE[channel.kind];
@@ -49,8 +51,8 @@ export const ChannelCard = memo(function ChannelCard({ channel }: { channel: Cha
     <View testID={`channel-${channel.id}`}>
       <Card gap="sm" style={styles.card}>
         <Row gap="md">
-          <IconBadge icon={icon} color={outputColor} />
-          <Stack flex={1} accessible aria-live="polite">
+          {!isNarrow && <IconBadge icon={icon} color={outputColor} />}
+          <Stack flex={1} accessible>
             <Row wrap style={styles.title}>
               <Text variant="heading" color={isLive ? 'text' : 'textMuted'} style={styles.label}>
                 {label}

@@ -5,6 +5,7 @@ import { formatDuration } from '../../domain/formatter';
 import { describeOutput, getChannelOutput } from '../../domain/override';
 import { useSettings } from '../../state/AppRuntimeContext';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { DarkPeriodAheadSheet } from './DarkPeriodAheadSheet';
 import { OverrideTimeSheet } from './OverrideTimeSheet';
 import type { ChannelControls } from './useChannelControls';
 
@@ -37,6 +38,15 @@ export function ChannelPromptSheet({
           title={`Keep ${channel.label} ${describeOutput(getChannelOutput(channel))} for how long?`}
           message="Counted from now. Afterwards your profile and rules take over."
           submitLabel="Set time"
+          onSelect={confirmPrompt}
+          onClose={closePrompt}
+        />
+      );
+    case 'darkPeriodAhead':
+      return (
+        <DarkPeriodAheadSheet
+          channelLabel={channel.label}
+          darkStartMs={prompt.darkStartMs}
           onSelect={confirmPrompt}
           onClose={closePrompt}
         />

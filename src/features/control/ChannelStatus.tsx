@@ -54,11 +54,15 @@ function ScheduledLightStatus({ channel }: { channel: Channel }): ReactElement {
 /** Says what drives the channel, and until when. */
 export function ChannelStatus({ channel }: { channel: Channel }): ReactElement {
   const phase = useLiveState(({ commandStates }) => commandStates.get(channel.id)?.phase);
+  const isLive = useLiveState(({ status }) => status === 'Online');
   if (phase === 'pending') {
     return <StatusText text="Sending…" />;
   }
   if (phase === 'unknown' || phase === 'released') {
     return <StatusText text="Checking…" />;
+  }
+  if (!isLive && channel.mode !== 'Manual') {
+    return <StatusText text={channel.on ? 'Was on' : 'Was off'} />;
   }
   switch (channel.mode) {
     case 'Manual':

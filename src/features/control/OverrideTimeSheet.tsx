@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { OVERRIDE_MINUTES } from '../../domain/channel';
 import { findNumberError } from '../../domain/fieldSchemas';
@@ -11,6 +11,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 const PRESET_MINUTES = [5, 15, 30, 60, 120, 240];
 
@@ -63,12 +64,13 @@ export function OverrideTimeSheet({
   onSelect,
   onClose,
 }: OverrideTimeSheetProps): ReactElement {
+  const minWidth = useIsNarrowLayout() ? '45%' : '30%';
   return (
     <Sheet title={title} onClose={onClose}>
       <Text color="textMuted">{message}</Text>
       <Row wrap gap="sm">
         {PRESET_MINUTES.map((minutes) => (
-          <View key={minutes} style={styles.preset}>
+          <View key={minutes} style={{ flex: 1, minWidth }}>
             <Button
               variant="secondary"
               isCompact
@@ -82,5 +84,3 @@ export function OverrideTimeSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ preset: { flexGrow: 1, minWidth: '30%' } });

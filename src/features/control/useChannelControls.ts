@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import type { Channel } from '../../domain/channel';
-import { isDayPeriod } from '../../domain/lightSchedule';
 import {
   createOverrideCommand,
   getChannelOutput,
@@ -12,14 +11,9 @@ import { useSettings } from '../../state/AppRuntimeContext';
 import { useController } from '../../state/ControllerScope';
 import { useActiveProfile } from '../../state/queries/profiles';
 import { useChannelCommand } from '../../state/useChannelCommand';
+import { findOutputPrompt, type ChannelPrompt } from './channelPrompt';
 
 const FULL_LEVEL = 100;
-
-/** A question that the grower answers before a command is sent. */
-export type ChannelPrompt =
-  | { type: 'relayTime'; output: ChannelOutput }
-  | { type: 'darkPeriod' | 'unknownSchedule'; output: ChannelOutput }
-  | { type: 'changeTime' };
 
 export interface ChannelControls {
   prompt: ChannelPrompt | null;
@@ -46,25 +40,11 @@ export function useChannelControls(channel: Channel): ChannelControls {
     sendCommand(createOverrideCommand(channel, output, minutes));
   }
 
-  function findTurnOnPrompt(output: ChannelOutput): ChannelPrompt | null {
-    if (channel.kind === 'Relay') {
-      return { type: 'relayTime', output };
-    }
-    if (channel.kind !== 'Light' || profile === null) {
-      return null;
-    }
-    if (profile === undefined) {
-      return { type: 'unknownSchedule', output };
-    }
-    return isDayPeriod(profile.lightSchedule, Date.now(), timeZone) ? null : { type: 'darkPeriod', output };
-  }
-
   function requestOutput(output: ChannelOutput): void {
-    // A level change on a relay starts an override too, which keeps it running.
-    const needsCheck = output.on && (!channel.on || channel.mode !== 'Manual');
-    const turnOnPrompt = needsCheck ? findTurnOnPrompt(output) : null;
-    if (turnOnPrompt) {
-      setPrompt(turnOnPrompt);
+    const context = { profile, overrideMin: defaultOverrideMin, nowMs: Date.now(), timeZone };
+    const outputPrompt = findOutputPrompt(channel, output, context);
+    if (outputPrompt) {
+      setPrompt(outputPrompt);
     } else {
       sendOverride(output);
     }

@@ -54,6 +54,15 @@ describe('commands', () => {
     expect(screen.getByRole('switch', { name: 'Light 1' })).not.toBeChecked();
   });
 
+  it('shows the last known state in the past tense while Offline', async () => {
+    const { simulator } = await renderControl();
+    simulator.faults.powerOff();
+
+    await advanceTime(45_000);
+
+    expect(withinChannel('light1').getByText('Was on')).toBeOnTheScreen();
+  });
+
   it('says until when the schedule keeps a light on', async () => {
     await renderControl();
 

@@ -106,3 +106,43 @@ describe('the dark period', () => {
     expect(screen.getByText('It may be the dark period')).toBeOnTheScreen();
   });
 });
+
+describe('an override that would last into the dark period at 23:00', () => {
+  async function dimLightAt(time: string) {
+    const app = await renderControl({ now: `2026-05-20T${time}Z` });
+    await dragSlider('Light 1 level', 40);
+    return app;
+  }
+
+  it('is not sent without an answer', async () => {
+    const { simulator } = await dimLightAt('22:29:30');
+
+    expect(getCommandBodies(simulator)).toEqual([]);
+  });
+
+  it.each([
+    ['22:29:30', 'End it by 23:00', 30],
+    ['22:29:30', 'Keep it on for 1 h', 60],
+    ['22:57:00', 'End it in 5 min', 5],
+  ])('at %s, "%s" sends %i min', async (time, answer, overrideMin) => {
+    const { simulator } = await dimLightAt(time);
+
+    await pressButton(answer);
+
+    expect(getCommandBodies(simulator)).toEqual([{ on: true, level: 40, overrideMin }]);
+  });
+
+  it('needs no answer when it ends before then', async () => {
+    const { simulator } = await dimLightAt('21:59:00');
+
+    expect(getCommandBodies(simulator)).toHaveLength(1);
+  });
+
+  it('needs no answer when it turns the light off', async () => {
+    const { simulator } = await renderControl({ now: '2026-05-20T22:30:00Z' });
+
+    await pressElement('switch', 'Light 1');
+
+    expect(getCommandBodies(simulator)).toHaveLength(1);
+  });
+});

@@ -80,6 +80,15 @@ const controlScenes: Scene[] = [
   },
   { name: 'control-dark-period', timeOfDay: '01:30', prepareScreen: (app) => pressSwitch(app, 'Light 1') },
   {
+    name: 'control-dark-period-ahead',
+    timeOfDay: '22:30',
+    async prepareScreen(app) {
+      await openControl(app);
+      await dragSlider(app.page, 'Light 1 level', 40);
+      await app.page.getByText('End it by 23:00').waitFor();
+    },
+  },
+  {
     name: 'control-offline',
     async prepareScreen(app) {
       await openControl(app);
