@@ -9,9 +9,9 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
+import { Tab } from '../ui/Tab';
 import { Text } from '../ui/Text';
 import { spacing, useTheme } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
 
 const TAB_ICONS: Record<string, LucideIcon> = {
   Dashboard: LayoutGrid,
@@ -34,11 +34,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const color = isSelected ? 'accent' : 'textMuted';
         const icon = TAB_ICONS[name];
         return (
-          <Touchable
+          <Tab
             key={key}
-            role="tab"
-            aria-label={name}
-            aria-selected={isSelected}
+            label={name}
+            index={index}
+            tabCount={state.routes.length}
+            isSelected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
@@ -52,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               {name}
             </Text>
-          </Touchable>
+          </Tab>
         );
       })}
     </Row>

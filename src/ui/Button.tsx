@@ -24,6 +24,8 @@ interface ButtonProps extends Action {
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   disabled?: boolean;
+  /** The alignment of a label that wraps. */
+  align?: 'left' | 'center';
   /** Distinguishes buttons with the same `label`, such as one per list item. */
   accessibilityLabel?: string;
 }
@@ -43,6 +45,7 @@ export function Button({
   isCompact = false,
   isLoading = false,
   disabled = false,
+  align = 'center',
   accessibilityLabel = label,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -69,7 +72,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon icon={icon} color={color} size={isCompact ? 18 : 20} />}
-      <Text color={color} weight="bold" align="center" style={!isCompact && !isText && styles.regularLabel}>
+      <Text color={color} weight="bold" align={align} style={!isCompact && !isText && styles.regularLabel}>
         {label}
       </Text>
     </Touchable>

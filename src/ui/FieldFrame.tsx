@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useInvalidFieldRef } from './invalidFields';
+import { Stack } from './Stack';
 import { useControlFill } from './surface';
 import { Text } from './Text';
 import { radius, spacing, useTheme } from './theme';
@@ -32,11 +33,11 @@ export function FieldFrame({ label, hint, error, isFocused, children }: FieldFra
         {children}
       </View>
       {error ? (
-        <View aria-live="polite">
+        <Stack aria-live="polite">
           <Text role="alert" variant="caption" color="danger" style={styles.message}>
             {error}
           </Text>
-        </View>
+        </Stack>
       ) : null}
       {hint && !error ? (
         <Text variant="caption" color="textMuted" style={styles.message}>

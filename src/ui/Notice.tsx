@@ -52,7 +52,7 @@ export function Notice({ tone = 'info', icon, title, message, actions = [] }: No
         {actions.length > 0 && (
           <Row wrap style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} variant="text" {...action} />
+              <Button key={action.label} variant="text" align="left" {...action} />
             ))}
           </Row>
         )}

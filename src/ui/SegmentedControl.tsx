@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Stack } from './Stack';
 import { useControlFill } from './surface';
+import { Tab } from './Tab';
 import { Text } from './Text';
 import { radius, spacing, useTheme } from './theme';
-import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   label?: string;
@@ -22,15 +23,16 @@ export function SegmentedControl<Value>({
   const { colors } = useTheme();
   const backgroundColor = useControlFill();
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor }]}>
-      {options.map((option) => {
+    <Stack role="tablist" aria-label={label} style={[styles.track, { backgroundColor }]}>
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <Tab
             key={option.label}
-            role="tab"
-            aria-label={option.label}
-            aria-selected={isSelected}
+            label={option.label}
+            index={index}
+            tabCount={options.length}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
@@ -44,10 +46,10 @@ export function SegmentedControl<Value>({
                 {option.label}
               </Text>
             </View>
-          </Touchable>
+          </Tab>
         );
       })}
-    </View>
+    </Stack>
   );
 }
 

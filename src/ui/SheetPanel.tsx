@@ -62,7 +62,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
         onAccessibilityEscape={onClose}
         style={[styles.panel, { backgroundColor: colors.surface }, isAnimated && SLIDE_IN]}
       >
-        <Row gap="sm" style={styles.header}>
+        <Row gap="sm" aria-live="polite" style={styles.header}>
           <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
             {title}
           </Text>

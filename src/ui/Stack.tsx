@@ -19,5 +19,7 @@ export function Stack({ gap, align, justify, wrap, flex, style, ...props }: Stac
     flexWrap: wrap ? 'wrap' : 'nowrap',
     flex,
   };
-  return <View style={[layout, style]} {...props} />;
+  // React Native flattens a layout-only view out of the native tree, even with a role or a live region.
+  const isCollapsable = props.role === undefined && props['aria-live'] === undefined;
+  return <View collapsable={isCollapsable} style={[layout, style]} {...props} />;
 }

@@ -51,7 +51,7 @@ export const SensorTile = memo(function SensorTile({
     >
       <Row style={styles.titleRow}>
         <Icon icon={icon} color={isLive ? color : 'textMuted'} size={17} />
-        <Text weight="bold" color={textColor} numberOfLines={2} style={styles.label}>
+        <Text weight="bold" color={textColor} style={styles.label}>
           {tile.label}
         </Text>
         {tile.isCalculated && <Tag label="calculated" />}
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   tile: { padding: 14 },
   titleRow: { minHeight: 24, gap: 6 },
   label: { flexGrow: 1, fontSize: 14 },
-  // Aligns the values of a row of tiles when one label takes two lines.
+  // Aligns the values of a row of tiles when one label wraps.
   valueRow: { marginTop: 'auto' },
   value: { columnGap: 3 },
   range: { height: 12, justifyContent: 'center' },

@@ -54,7 +54,7 @@ function findReadingBaseline(
 
 function describeAge({ updatedAtMs }: Sensor, { formatter, nowMs, isOnline }: TileContext): string {
   if (updatedAtMs === null) {
-    return 'no time';
+    return 'time unknown';
   }
   const ageMs = nowMs - updatedAtMs;
   return isOnline || ageMs > MAX_CLOCK_TIME_AGE_MS ? formatAge(ageMs) : formatter.formatTime(updatedAtMs);

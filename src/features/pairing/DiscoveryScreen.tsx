@@ -25,7 +25,6 @@ export function DiscoveryScreen(): ReactElement {
         <DiscoveredControllerCard key={controller.serial} controller={controller} />
       ))}
       <Stack style={{ marginTop: 'auto' }}>
-        {' '}
         <Button
           label="Enter address manually"
           variant="text"

@@ -37,9 +37,11 @@ export function ScanSummary({ scan }: { scan: ControllerScan }): ReactElement {
   return (
     <Stack gap="xs" align="center">
       {!isNarrow && <HeroRings icon={Wifi} size={200} isPulsing={isScanning} />}
-      <Text role="heading" aria-live="polite" variant="title" align="center" style={styles.title}>
-        {title}
-      </Text>
+      <Stack aria-live="polite" style={styles.title}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+      </Stack>
       <Text color="textMuted" align="center">
         {hasResults ? 'Tap a controller to continue.' : 'This takes up to 15 seconds.'}
       </Text>
