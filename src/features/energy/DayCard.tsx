@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getDailyAverageKWh } from '../../domain/energy/summary';
 import { isPartial } from '../../domain/energy/usage';
@@ -13,6 +14,7 @@ import { Sheet } from '../../ui/Sheet';
 import { StatisticsRow } from '../../ui/StatisticsRow';
 import { Text } from '../../ui/Text';
 import { spacing, useTheme } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { createDayChartOption } from './dayChartOption';
 import { formatCost, formatDay, formatKWhWithUnit, getSourceLabel } from './energyText';
 import { UsageTable } from './UsageTable';
@@ -26,6 +28,7 @@ export function DayCard({ energy: { summary, runningDate, isLive } }: { energy: 
   const settings = useSettings();
   const formatter = useFormatter();
   const textStyle = useChartTextStyle();
+  const isNarrow = useIsNarrowLayout();
   const [isListOpen, setIsListOpen] = useState(false);
   const option = useMemo(() => {
     const barColor = isLive ? colors.accent : colors.textMuted;
@@ -36,8 +39,9 @@ export function DayCard({ energy: { summary, runningDate, isLive } }: { energy: 
       textStyle,
       barColor,
       gridColor: colors.surfaceRaised,
+      isNarrow,
     });
-  }, [colors, days, formatter, isLive, runningDate, textStyle]);
+  }, [colors, days, formatter, isLive, isNarrow, runningDate, textStyle]);
   const averageKWh = getDailyAverageKWh(days, runningDate);
   const qualifier = isPartial(summary.total) ? ', at least' : '';
   const averageItem = { label: `Daily average${qualifier}`, value: formatKWhWithUnit(averageKWh, formatter) };
@@ -45,11 +49,13 @@ export function DayCard({ energy: { summary, runningDate, isLive } }: { energy: 
 
   return (
     <Card>
-      <Row justify="space-between" gap="sm" style={{ marginVertical: -spacing.md }}>
+      <Row justify="space-between" gap="sm">
         <Text role="heading" weight="bold">
           kWh per day
         </Text>
-        <Button variant="text" label="All days" onPress={() => setIsListOpen(true)} />
+        <View style={styles.listButton}>
+          <Button variant="text" label="All days" onPress={() => setIsListOpen(true)} />
+        </View>
       </Row>
       <EChart
         option={option}
@@ -77,3 +83,6 @@ export function DayCard({ energy: { summary, runningDate, isLive } }: { energy: 
     </Card>
   );
 }
+
+// The button's touch area extends into the card's padding.
+const styles = StyleSheet.create({ listButton: { marginVertical: -spacing.md } });

@@ -1,11 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { estimateTextWidth } from '../../ui/chart/timeSeriesLayout';
 import { Divider } from '../../ui/Divider';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
+import { spacing, typography } from '../../ui/theme';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { UsageRow, type UsageRowContent } from './UsageRow';
 import { useUsageColumns } from './useUsageColumns';
@@ -18,8 +19,17 @@ interface UsageTableProps {
   hasRuntime?: boolean;
 }
 
-/** The margins of the screen and the card, and the room for a short label. */
-const RESERVED_WIDTH = 4 * spacing.lg + 60;
+/** Of the screen and the card. */
+const MARGINS_WIDTH = 4 * spacing.lg;
+/** A longer label wraps. */
+const MAX_RESERVED_LABEL_WIDTH = 100;
+
+function estimateLabelWidth(rows: UsageRowContent[]): number {
+  const widths = rows
+    .flatMap(({ label, sourceLabel }) => [label, sourceLabel ?? ''])
+    .map((text) => estimateTextWidth(text, typography.body.fontSize));
+  return Math.min(Math.max(...widths), MAX_RESERVED_LABEL_WIDTH);
+}
 
 /** Shows the figures in columns, or one per line when the columns do not fit. */
 export function UsageTable({ title, rows, isLive, hasRuntime = false }: UsageTableProps): ReactElement {
@@ -28,7 +38,8 @@ export function UsageTable({ title, rows, isLive, hasRuntime = false }: UsageTab
     rows.map(({ usage }) => usage),
     hasRuntime,
   );
-  const isStacked = useIsNarrowLayout(columns.reduce((sum, { width }) => sum + width, RESERVED_WIDTH));
+  const columnsWidth = columns.reduce((sum, { width }) => sum + width, 0);
+  const isStacked = useIsNarrowLayout(MARGINS_WIDTH + estimateLabelWidth(rows) + columnsWidth);
   const scaledColumns = columns.map((column) => ({ ...column, width: column.width * fontScale }));
   return (
     <Stack style={styles.table}>

@@ -12,28 +12,31 @@ interface DayChartInput {
   textStyle: ChartTextStyle;
   barColor: string;
   gridColor: string;
+  /** Labels weekdays with one letter. */
+  isNarrow: boolean;
 }
 
 const WEEK_DAY_COUNT = 7;
 /** Away from both ends, where a label would be wider than its bar's margin. */
-const MONTH_LABEL_INDEXES = [4, 14, 24];
+const MONTH_LABEL_INDICES = [4, 14, 24];
 const RUNNING_DAY_OPACITY = 0.45;
 
 export function createDayChartOption(input: DayChartInput): ChartOption {
-  const { days, runningDate, formatter, textStyle, barColor, gridColor } = input;
+  const { days, runningDate, formatter, textStyle, barColor, gridColor, isNarrow } = input;
+  const weekday = isNarrow ? 'narrow' : 'short';
   const isWeek = days.length <= WEEK_DAY_COUNT;
 
   return {
     grid: { left: 0, right: 0, top: spacing.xs, bottom: spacing.xs, outerBoundsMode: 'same' },
     xAxis: {
       type: 'category',
-      data: days.map(({ date }) => formatter.formatIsoDate(date, isWeek ? { weekday: 'short' } : undefined)),
+      data: days.map(({ date }) => formatter.formatIsoDate(date, isWeek ? { weekday } : undefined)),
       axisLine: { show: false },
       axisTick: { show: false },
       axisLabel: {
         ...textStyle,
         hideOverlap: true,
-        interval: (index) => isWeek || MONTH_LABEL_INDEXES.includes(index),
+        interval: (index) => isWeek || MONTH_LABEL_INDICES.includes(index),
       },
     },
     yAxis: {
