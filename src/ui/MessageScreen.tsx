@@ -6,6 +6,10 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { spacing } from './theme';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
+
+/** Below this, large text on a small phone needs the illustration's space. */
+const MIN_ILLUSTRATED_WIDTH = 180;
 
 interface MessageScreenProps {
   illustration: ReactNode;
@@ -25,6 +29,7 @@ export function MessageScreen({
   detail,
   children,
 }: MessageScreenProps): ReactElement {
+  const isNarrow = useIsNarrowLayout(MIN_ILLUSTRATED_WIDTH);
   useAnnouncement(`${title}. ${message}`);
   return (
     <Screen
@@ -35,7 +40,7 @@ export function MessageScreen({
       }
     >
       <Stack gap="xl" justify="center" style={[styles.inset, styles.content]}>
-        <Stack align="center">{illustration}</Stack>
+        {!isNarrow && <Stack align="center">{illustration}</Stack>}
         <Stack gap="sm" aria-live="polite">
           <Text role="heading" variant="title" align="center">
             {title}

@@ -44,7 +44,7 @@ function PairAgainNotice({ search }: { search: AddressSearchControl }): ReactNod
         tone="danger"
         icon={WifiOff}
         title={`Can’t reach ${name}`}
-        message={joinSentences(searchStep.resultText, `Check that ${name} has power, then search again.`)}
+        message={joinSentences(searchStep.resultText, `Check that ${name} has power and is on this Wi-Fi.`)}
         actions={addressActions}
       />
     );
@@ -80,7 +80,7 @@ function StaleNotice(): ReactNode {
 }
 
 function OfflineNotice({ search }: { search: AddressSearchControl }): ReactNode {
-  const { name } = useController();
+  const { name, location } = useController();
   const lastPollText = useLastPollText();
   const retryStep = useRetryStep();
   const searchStep = useSearchStep(search);
@@ -93,6 +93,7 @@ function OfflineNotice({ search }: { search: AddressSearchControl }): ReactNode 
       message={joinSentences(
         lastPollText,
         'If it has power, it keeps running its profile and rules.',
+        location === 'Away' ? 'The app is set to Away, so check your VPN or port forward.' : null,
         searchStep.resultText,
         retryStep.resultText,
       )}

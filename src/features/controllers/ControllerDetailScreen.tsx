@@ -14,6 +14,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
 import { ConnectionBadge } from './ConnectionBadge';
 import { ConnectionNotice } from './ConnectionNotice';
 import { ConnectionSection } from './ConnectionSection';
@@ -45,6 +46,9 @@ export function ControllerDetailScreen(_props: StaticScreenProps<{ controllerId:
           subtitle={formatCity(getCurrentZoneName(timeZone))}
           onPress={() => navigation.navigate('TimeZone', { controllerId: id })}
         />
+        <Text variant="caption" color="textMuted">
+          Match the time zone that the controller’s clock uses. The app can’t change that clock.
+        </Text>
       </Card>
       <ConnectionSection />
       <PrimarySensorsSection />

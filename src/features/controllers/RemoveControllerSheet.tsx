@@ -38,7 +38,7 @@ export function RemoveControllerSheet({ onClose }: { onClose: () => void }): Rea
         It keeps running its profile and rules, so lights, fans and pumps still switch on their own.
       </Text>
       <Text color="textMuted">
-        Its pairing and saved readings are deleted from this phone. You need its password to add it again.
+        This phone forgets it and its saved readings. You’ll need its password to add it again.
       </Text>
     </WriteSheet>
   );

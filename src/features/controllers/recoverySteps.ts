@@ -48,9 +48,10 @@ export function useRetryStep(): RecoveryStep {
   };
 }
 
-export function useSearchStep({ outcome, isRequested, requestScan }: AddressSearchControl): RecoveryStep {
+export function useSearchStep(search: AddressSearchControl): RecoveryStep {
+  const { outcome, isScanning, isRequested, requestScan } = search;
   const { deviceSettings } = usePlatformServices();
-  const isLoading = isRequested && outcome?.kind === 'scanning';
+  const isLoading = isRequested && isScanning;
   const actions: RecoveryStep['actions'] = [{ label: 'Find on network', isLoading, onPress: requestScan }];
   if (outcome?.kind === 'permissionDenied') {
     actions.push({ label: 'Open settings', onPress: () => deviceSettings.openSystemSettings() });

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { SheetHost } from '../../ui/SheetHost';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { RecoveryLayout } from './RecoveryLayout';
 
 const ITEM_TEXTS = {
@@ -31,6 +32,8 @@ const REASON_MESSAGES: Record<StorageReadError['reason'], string> = {
   newerVersion: 'A newer version of the app saved them. Update the app to open them. Nothing was changed.',
 };
 
+const RETRY_FAILURE_TEXT = 'That didn’t help.';
+
 interface StorageRecoveryScreenProps {
   error: StorageReadError;
   onRetry: () => void;
@@ -44,6 +47,7 @@ export function StorageRecoveryScreen({ error, onRetry }: StorageRecoveryScreenP
     key === 'settings' ? ITEM_TEXTS.settings : ITEM_TEXTS.controllers;
   const [retriedError, setRetriedError] = useState<StorageReadError | null>(null);
   const hasRetryFailed = retriedError?.key === key && retriedError !== error;
+  useAnnouncement(hasRetryFailed ? RETRY_FAILURE_TEXT : undefined);
 
   function retryLaunch(): void {
     setRetriedError(error);
@@ -64,7 +68,7 @@ export function StorageRecoveryScreen({ error, onRetry }: StorageRecoveryScreenP
       >
         {hasRetryFailed && (
           <Text role="alert" variant="caption" color="danger" align="center">
-            That didn’t help.
+            {RETRY_FAILURE_TEXT}
           </Text>
         )}
         <Button label="Try again" onPress={retryLaunch} />

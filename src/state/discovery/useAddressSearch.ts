@@ -13,6 +13,8 @@ import { getSearchOutcome, type SearchOutcome } from './searchOutcome';
 
 export interface AddressSearchControl {
   outcome: SearchOutcome | null;
+  isScanning: boolean;
+  /** Whether the grower started the latest scan. */
   isRequested: boolean;
   requestScan(): void;
   dismissScan(): void;
@@ -42,6 +44,7 @@ export function useAddressSearch(): AddressSearchControl {
 
   return {
     outcome: isInEpisode && scan ? getSearchOutcome(scan, controller) : null,
+    isScanning: scan?.status === 'scanning',
     isRequested,
     requestScan: () => search.requestScan(),
     dismissScan: () => search.dismissScan(),

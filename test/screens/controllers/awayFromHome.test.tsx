@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Location } from '../../../src/domain/controller';
+import type { Location, SavedController } from '../../../src/domain/controller';
 import { advanceTime } from '../../support/advanceTime';
 import { getSimulatorAddress } from '../../support/fixture';
 import { renderApp } from '../../support/renderApp';
@@ -18,7 +18,9 @@ import { REMOTE_ADDRESS, TWO_CONTROLLERS } from './controllerFixtures';
 const HOME_ADDRESS = getSimulatorAddress(0);
 
 /** Launches the app on a network where only the remote address answers, and waits for Offline. */
-async function renderAwayFromHome(savedController: object = { remoteAddress: REMOTE_ADDRESS }) {
+async function renderAwayFromHome(
+  savedController: Partial<SavedController> = { remoteAddress: REMOTE_ADDRESS },
+) {
   const app = await renderApp({
     savedController,
     beforeLaunch({ network, services, simulator }) {
@@ -74,6 +76,15 @@ describe('away from home', () => {
     await pressButton('Switch to Away');
 
     expect(queryBadge('Online')).toBeOnTheScreen();
+  });
+
+  it('names Away as a cause when the remote address does not answer', async () => {
+    const app = await renderAwayFromHome({ remoteAddress: REMOTE_ADDRESS, location: 'Away' });
+    app.simulator.faults.powerOff();
+
+    await waitUntilOffline();
+
+    expect(screen.getByText(/set to Away, so check your VPN/)).toBeOnTheScreen();
   });
 
   it('stays at Home when the switch cannot be saved', async () => {

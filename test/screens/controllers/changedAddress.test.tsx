@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { MAIN_TENT, SEEDLING_SHELF } from '../../../dev/simulator/definitions';
 import type { ControllerAddress } from '../../../src/domain/controller';
-import { SCAN_DURATION_MS } from '../../../src/state/discovery/controllerScan';
 import { advanceTime } from '../../support/advanceTime';
 import { getSimulatorAddress } from '../../support/fixture';
 import { renderApp, type TestApp } from '../../support/renderApp';
@@ -139,7 +138,7 @@ describe('controller A gets a new address and B takes the old one', () => {
     beforeEach(async () => {
       const app = await renderWithSwappedAddresses();
       app.services.discovery.controllers.shift();
-      await advanceTime(6000 + SCAN_DURATION_MS);
+      await advanceTime(6000);
     });
 
     it('says that B has the address', () => {

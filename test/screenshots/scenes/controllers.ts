@@ -166,6 +166,19 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'connection-address-taken',
+    pairedCount: 1,
+    async prepareScreen(app) {
+      await waitUntilOnline(app);
+      await app.configureFakes({
+        discoveredControllers: [{ ...app.addresses[0]!, serial: SEEDLING_SHELF.serial }],
+      });
+      app.simulator.faults.revokeTokens();
+      await app.advanceTime(5000);
+      await app.page.getByText('A different controller').waitFor();
+    },
+  },
+  {
     name: 'connection-stale',
     ...WITH_REMOTE_ADDRESS,
     prepareSimulators: ({ simulator }) => simulator.faults.powerOff(),
