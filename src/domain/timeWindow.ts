@@ -1,5 +1,6 @@
-import { DateTime, Info, type Zone } from 'luxon';
+import { Info, type Zone } from 'luxon';
 
+import { mergeRanges } from './history/timeRanges';
 import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY, type TimeRange } from './time';
 
 /** A wall-clock time as `HH:mm` in the controller's time zone. */
@@ -63,51 +64,59 @@ export function getCoveredMinutes(windows: TimeWindow[]): number {
   return mergeWindows(windows).reduce((total, window) => total + window.endMinute - window.startMinute, 0);
 }
 
-/** Returns the first time after `startMs` at which the UTC offset of `zone` changes, or `limitMs` if that is earlier. */
+/**
+ * Returns the first time after `startMs` at which the UTC offset of `zone` changes, or `limitMs` if that is
+ * earlier. luxon does not list a zone's transitions, so this bisects. It requires an interval with at most
+ * one transition, which holds for a day.
+ */
 function findOffsetChangeMs(zone: Zone, startMs: number, limitMs: number): number {
-  const offset = zone.offset(startMs);
-  let lowMs = zone.offset(limitMs) === offset ? limitMs : startMs;
-  let highMs = limitMs;
-  while (highMs - lowMs > 1) {
-    const middleMs = Math.floor((lowMs + highMs) / 2);
-    if (zone.offset(middleMs) === offset) {
-      lowMs = middleMs;
+  const initialOffset = zone.offset(startMs);
+  if (zone.offset(limitMs) === initialOffset) {
+    return limitMs;
+  }
+  let beforeChangeMs = startMs;
+  let afterChangeMs = limitMs;
+  while (afterChangeMs - beforeChangeMs > 1) {
+    const middleMs = Math.floor((beforeChangeMs + afterChangeMs) / 2);
+    if (zone.offset(middleMs) === initialOffset) {
+      beforeChangeMs = middleMs;
     } else {
-      highMs = middleMs;
+      afterChangeMs = middleMs;
     }
   }
-  return highMs;
+  return afterChangeMs;
 }
 
-/** Returns the sorted, disjoint parts of `range` that `windows` cover on the wall clock of `timeZone`. */
+/**
+ * Returns the sorted, disjoint parts of `range` that `windows` cover on the wall clock of `timeZone`.
+ *
+ * `range` is split at each midnight and each daylight saving transition. Within such a segment no wall-clock
+ * time is skipped or repeated, so a minute of the day is a fixed distance from midnight.
+ */
 export function getWindowPeriods(windows: TimeWindow[], range: TimeRange, timeZone: string): TimeRange[] {
   const zone = Info.normalizeZone(timeZone);
   const dailyWindows = mergeWindows(windows);
   const periods: TimeRange[] = [];
-  // A segment has one date and one UTC offset, so it contains no skipped or repeated wall-clock time.
   let segmentStartMs = range.startMs;
   while (segmentStartMs < range.endMs) {
     const offsetMs = zone.offset(segmentStartMs) * MINUTE_MS;
     const midnightMs = Math.floor((segmentStartMs + offsetMs) / DAY_MS) * DAY_MS - offsetMs;
     const segmentEndMs = findOffsetChangeMs(zone, segmentStartMs, Math.min(midnightMs + DAY_MS, range.endMs));
-    for (const window of dailyWindows) {
-      const startMs = Math.max(midnightMs + window.startMinute * MINUTE_MS, segmentStartMs);
-      const endMs = Math.min(midnightMs + window.endMinute * MINUTE_MS, segmentEndMs);
-      const previous = periods.at(-1);
-      if (previous && startMs <= previous.endMs) {
-        previous.endMs = Math.max(previous.endMs, endMs);
-      } else if (startMs < endMs) {
-        periods.push({ startMs, endMs });
-      }
+    for (const { startMinute, endMinute } of dailyWindows) {
+      // A window outside the segment gives an empty period, which `mergeRanges` drops.
+      periods.push({
+        startMs: Math.max(midnightMs + startMinute * MINUTE_MS, segmentStartMs),
+        endMs: Math.min(midnightMs + endMinute * MINUTE_MS, segmentEndMs),
+      });
     }
     segmentStartMs = segmentEndMs;
   }
-  return periods;
+  return mergeRanges(periods);
 }
 
 /** Returns the next time after `nowMs` at which coverage by `windows` starts or ends; null if it never does. */
 export function getNextWindowChangeMs(windows: TimeWindow[], nowMs: number, timeZone: string): number | null {
-  const range = { startMs: nowMs, endMs: DateTime.fromMillis(nowMs).plus({ days: 2 }).toMillis() };
+  const range = { startMs: nowMs, endMs: nowMs + 2 * DAY_MS };
   const [period] = getWindowPeriods(windows, range, timeZone);
   if (!period) {
     return null;
