@@ -8,7 +8,7 @@ export interface LightChange {
   level: number;
 }
 
-/** Returns the lights that would change at once if `schedule` were applied. An override or a rule holds a light. */
+/** Returns the lights that would change at once if `schedule` were applied. Only lights in Profile mode can. */
 export function getImmediateLightChanges(
   schedule: LightScheduleEntry[],
   channels: Channel[],

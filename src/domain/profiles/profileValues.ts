@@ -73,17 +73,22 @@ export function parseTarget(field: TargetField, text: string, formatter: Formatt
     : value;
 }
 
-/** Returns the entries in channel order, with one at level 0 for each light that `schedule` omits. */
+/**
+ * Returns the entries in channel order, with one at level 0 for each light that `schedule` omits. Such an entry
+ * has the times of a light that is in use, so that raising its level does not light the dark period.
+ */
 function completeSchedule(schedule: LightScheduleEntry[]): LightScheduleEntry[] {
+  const { onTime, offTime } = schedule.find(({ level }) => level > 0) ?? UNSCHEDULED_LIGHT;
   const missingEntries = LIGHT_INDEXES.filter((index) =>
     schedule.every(({ channelIndex }) => channelIndex !== index),
-  ).map((channelIndex) => ({ channelIndex, ...UNSCHEDULED_LIGHT }));
+  ).map((channelIndex) => ({ channelIndex, onTime, offTime, level: 0 }));
   return [...schedule, ...missingEntries].sort((a, b) => a.channelIndex - b.channelIndex);
 }
 
-/** Returns the timing of the first of `lights`. */
-export function getFirstTiming(lights: LightValues[]): LightTiming {
-  const { onTime, offTime, level } = lights[0] ?? UNSCHEDULED_LIGHT;
+/** Returns the timing that "same for all lights" starts from: that of the first light that is in use. */
+export function getSharedTiming(lights: LightValues[]): LightTiming {
+  const light = lights.find(({ level }) => parseDecimal(level) !== 0) ?? lights[0];
+  const { onTime, offTime, level } = light ?? UNSCHEDULED_LIGHT;
   return { onTime, offTime, level: String(level) };
 }
 
@@ -97,7 +102,7 @@ export function toProfileValues(draft: ProfileDraft, formatter: Formatter): Prof
     ...entry,
     level: formatter.formatInput(entry.level, INPUT_DECIMAL_COUNT),
   }));
-  const allLights = getFirstTiming(lights);
+  const allLights = getSharedTiming(lights);
   return {
     name: draft.name,
     phase: draft.phase,

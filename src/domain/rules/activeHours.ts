@@ -2,12 +2,11 @@ import type { RuleDraft } from '../rule';
 import { MINUTES_PER_DAY } from '../time';
 import { createTimeWindow, type TimeWindow } from '../timeWindow';
 
+export type ActiveHours = Pick<RuleDraft, 'activeFrom' | 'activeTo'>;
+
 export const WHOLE_DAY: TimeWindow = { startMinute: 0, endMinute: MINUTES_PER_DAY };
 
 /** Returns the daily window in which the rule can trigger. */
-export function getActiveWindow({
-  activeFrom,
-  activeTo,
-}: Pick<RuleDraft, 'activeFrom' | 'activeTo'>): TimeWindow {
+export function getActiveWindow({ activeFrom, activeTo }: ActiveHours): TimeWindow {
   return activeFrom === null || activeTo === null ? WHOLE_DAY : createTimeWindow(activeFrom, activeTo);
 }

@@ -1,16 +1,15 @@
 import type { History } from '../history/history';
 import { mergeRanges } from '../history/timeRanges';
-import type { RuleDraft } from '../rule';
 import { createRuleState, evaluateRule, type EvaluatedRule } from '../ruleEvaluation';
 import { SECOND_MS, type TimeRange } from '../time';
 import { getWindowPeriods } from '../timeWindow';
-import { getActiveWindow } from './activeHours';
+import { getActiveWindow, type ActiveHours } from './activeHours';
 
 /** The controller evaluates far more often than it logs, so each sample is replayed at this interval. */
 const REPLAY_STEP_MS = 10 * SECOND_MS;
 
 /** `threshold` is in the unit of the history. */
-type BacktestRule = EvaluatedRule & Pick<RuleDraft, 'activeFrom' | 'activeTo'>;
+type BacktestRule = EvaluatedRule & ActiveHours;
 
 /**
  * Returns the runs that `rule` would have had, in time order and cut off at the end of the history.

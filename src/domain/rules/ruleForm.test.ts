@@ -4,7 +4,12 @@ import { createFormatter, createRule, EQUIPMENT } from '../../../test/support/ru
 import type { Rule } from '../rule';
 import { TEMPERATURE_UNITS, type TemperatureUnit } from '../temperature';
 import { hasAllNumbers } from './partialRule';
-import { createRuleFormValues, readRuleForm, type RuleFormValues } from './ruleForm';
+import {
+  createRuleFormValues,
+  getThresholdTextForSensor,
+  readRuleForm,
+  type RuleFormValues,
+} from './ruleForm';
 import { createRuleFormSchema } from './ruleFormSchema';
 
 const temperatureUnit = fc.constantFrom(...TEMPERATURE_UNITS);
@@ -61,6 +66,23 @@ it('shows a temperature with one decimal as it was typed after a round trip', ()
       expect(createRuleFormValues({ ...context, initialRule: savedRule }).threshold).toBe(threshold);
     }),
   );
+});
+
+it.each([
+  ['µmol/m²/s', '400'],
+  ['lx', ''],
+])('changes a threshold of 400 µmol/m²/s, for a light sensor in %s, to "%s"', (unit, expected) => {
+  const sensor = {
+    id: 'par',
+    type: 'Light',
+    label: 'Canopy',
+    unit: 'µmol/m²/s',
+    reportsFahrenheit: false,
+  } as const;
+  const equipment = { ...EQUIPMENT, sensors: [sensor, { ...sensor, id: 'other', unit }] };
+  const context = { ...createContext({ sensorId: 'par', threshold: 400 }), equipment };
+
+  expect(getThresholdTextForSensor('other', createRuleFormValues(context), context)).toBe(expected);
 });
 
 it('drops the level when the action changes from SetLevel', () => {

@@ -130,7 +130,8 @@ export function getThresholdTextForSensor(
   const previousSensor = findRuleSensor(values, context.equipment);
   const sensor = findRuleSensor({ sensorId }, context.equipment);
   if (previousSensor) {
-    return previousSensor.type === sensor?.type ? values.threshold : '';
+    const isSameQuantity = previousSensor.type === sensor?.type && previousSensor.unit === sensor.unit;
+    return isSameQuantity ? values.threshold : '';
   }
   // Without a sensor, the stored threshold was shown without conversion to the grower's unit.
   const { initialRule, equipment, formatter } = context;

@@ -8,6 +8,13 @@ import { findRuleNumberError, type RuleFormContext, type RuleFormValues } from '
 
 const ACTIVE_HOURS_MESSAGE = 'Set both times, or clear both.';
 
+const DEPENDENT_FIELDS: Record<string, keyof RuleFormValues> = {
+  sensorId: 'threshold',
+  channelId: 'action',
+  activeFrom: 'activeTo',
+  activeTo: 'activeFrom',
+};
+
 function createNumberSchema(field: RuleNumberField, context: RuleFormContext): yup.StringSchema<string> {
   return yup
     .string()
@@ -63,4 +70,15 @@ export function createRuleFormSchema(context: RuleFormContext): yup.ObjectSchema
         (time, { parent }) => time === null || time !== parent.activeFrom,
       ),
   });
+}
+
+/** Returns the field whose validity depends on the field `name`, or null. */
+export function findDependentField(name: string): keyof RuleFormValues | null {
+  return DEPENDENT_FIELDS[name] ?? null;
+}
+
+/** Returns the visible field for a key of a 422 response. The `enabled` switch cannot show an error. */
+export function findErrorField(errorKey: string, values: RuleFormValues): keyof RuleFormValues | null {
+  const canShowError = errorKey !== 'enabled' && (errorKey !== 'level' || values.action === 'SetLevel');
+  return canShowError && Object.hasOwn(values, errorKey) ? (errorKey as keyof RuleFormValues) : null;
 }

@@ -7,7 +7,6 @@ const CONTEXT: TemplateContext = {
   sensors: EQUIPMENT.sensors.filter(({ id }) => id !== 'probe'),
   channels: EQUIPMENT.channels,
   activeProfile: null,
-  existingNames: [],
 };
 
 function createContextWithChannels(kind: ChannelKind, labels: string[]) {
@@ -70,10 +69,4 @@ it('converts the threshold for a sensor that reports °F', () => {
   const sensors = EQUIPMENT.sensors.filter(({ id }) => id === 'probe');
 
   expect(createRuleFromTemplate('cool', { ...CONTEXT, sensors }).threshold).toBe(86);
-});
-
-it('numbers a name that is in use', () => {
-  const existingNames = ['vent when humid', 'Vent when humid 2'];
-
-  expect(createRuleFromTemplate('vent', { ...CONTEXT, existingNames }).name).toBe('Vent when humid 3');
 });

@@ -1,4 +1,3 @@
-import { isSameName } from '../fieldSchemas';
 import type { ProfileDraft } from '../profile';
 import type { SensorType } from '../sensor';
 import { getTargetRange } from '../targets';
@@ -22,7 +21,6 @@ export interface TemplateContext {
   sensors: RuleSensor[];
   channels: RuleChannel[];
   activeProfile: ProfileDraft | null;
-  existingNames: string[];
 }
 
 const EXHAUST_LABEL_PATTERN = /exhaust|extract|\bvent\b/i;
@@ -93,13 +91,6 @@ function getThreshold(template: RuleTemplate, profile: ProfileDraft | null): num
     : Math.min(dayRange.min, nightRange.min);
 }
 
-function findUnusedName(baseName: string, existingNames: string[], count = 1): string {
-  const name = count === 1 ? baseName : `${baseName} ${count}`;
-  return existingNames.some((other) => isSameName(other, name))
-    ? findUnusedName(baseName, existingNames, count + 1)
-    : name;
-}
-
 /** Leaves the sensor or the channel unselected when the right one cannot be determined. */
 export function createRuleFromTemplate(templateId: RuleTemplateId, context: TemplateContext): PartialRule {
   const template = RULE_TEMPLATES[templateId];
@@ -107,7 +98,6 @@ export function createRuleFromTemplate(templateId: RuleTemplateId, context: Temp
   return {
     ...BLANK_RULE,
     ...template.fields,
-    name: findUnusedName(template.fields.name, context.existingNames),
     sensorId: sensor?.id ?? '',
     threshold: toStoredThreshold(getThreshold(template, context.activeProfile), sensor, 'C'),
     channelId: template.findChannel(context.channels)?.id ?? '',

@@ -34,6 +34,16 @@ it.each<Case>([
 });
 
 it.each<Case>([
+  ['has a cooldown of 0', { cooldownMin: 0 }, true],
+  ['has a cooldown of 1 min', { cooldownMin: 1 }, false],
+  ['turns off', { cooldownMin: 0, action: 'Off' }, false],
+])('relay without a cooldown: a rule with a duration %s', (_description, overrides, isExpected) => {
+  const kinds = findWarningKinds({ channelId: 'relay1', durationMin: 1, ...overrides });
+
+  expect(kinds.includes('relayWithoutCooldown')).toBe(isExpected);
+});
+
+it.each<Case>([
   ['has no active hours', {}, true],
   ['is active exactly in the light period', { activeFrom: '18:00', activeTo: '10:00' }, false],
   ['is active 1 min early', { activeFrom: '17:59', activeTo: '10:00' }, true],
@@ -52,6 +62,15 @@ it.each<Case>([
   ['sets level 0', { action: 'SetLevel', level: 0 }, false],
 ])('dark period from 10:00 to 18:00: the rule %s', (_description, overrides, isExpected) => {
   expect(findWarningKinds({ channelId: 'light1', ...overrides }).includes('darkPeriod')).toBe(isExpected);
+});
+
+it('suggests active hours across midnight for a light period from 18:00 to 10:00', () => {
+  const rule = createRule({ channelId: 'light1', durationMin: 30 });
+  const channel = findRuleChannel(rule, EQUIPMENT)!;
+
+  const warnings = findRuleWarnings(rule, { channel, otherRules: [], activeProfile: NIGHT_PROFILE });
+
+  expect(warnings).toMatchObject([{ lightHours: { activeFrom: '18:00', activeTo: '09:30' } }]);
 });
 
 it.each<Case>([

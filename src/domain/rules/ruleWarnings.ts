@@ -2,8 +2,8 @@ import { getLightWindows } from '../lightSchedule';
 import type { ProfileDraft } from '../profile';
 import type { RuleDraft } from '../rule';
 import { MINUTES_PER_DAY } from '../time';
-import { getCoveredMinutes, type TimeWindow } from '../timeWindow';
-import { getActiveWindow, WHOLE_DAY } from './activeHours';
+import { getCoveredMinutes, toTimeOfDay, type TimeWindow } from '../timeWindow';
+import { getActiveWindow, WHOLE_DAY, type ActiveHours } from './activeHours';
 import type { RuleChannel } from './equipment';
 import type { PartialRule } from './partialRule';
 import { isTurningOn } from './ruleAction';
@@ -11,8 +11,9 @@ import { isTurningOn } from './ruleAction';
 export type RuleWarning =
   | { kind: 'sharedChannel'; ruleNames: string[] }
   | { kind: 'oscillation'; ruleNames: string[] }
-  | { kind: 'darkPeriod'; profileName: string }
-  | { kind: 'unlimitedRelay' };
+  | { kind: 'darkPeriod'; profileName: string; lightHours: ActiveHours | null }
+  | { kind: 'unlimitedRelay' }
+  | { kind: 'relayWithoutCooldown' };
 
 interface WarningContext {
   channel: RuleChannel;
@@ -29,9 +30,31 @@ function getRunWindow(rule: PartialRule): TimeWindow {
     : { ...window, endMinute: (window.startMinute + lengthMin) % MINUTES_PER_DAY };
 }
 
-function canRunInDarkPeriod(rule: PartialRule, { lightSchedule }: ProfileDraft): boolean {
+/** Returns whether `rule` can turn `channel` on while all of the profile's lights are off. */
+export function canLightDarkPeriod(
+  rule: PartialRule,
+  channel: RuleChannel,
+  { lightSchedule }: ProfileDraft,
+): boolean {
   const lightWindows = getLightWindows(lightSchedule);
-  return getCoveredMinutes([...lightWindows, getRunWindow(rule)]) > getCoveredMinutes(lightWindows);
+  const canRunInDarkPeriod =
+    getCoveredMinutes([...lightWindows, getRunWindow(rule)]) > getCoveredMinutes(lightWindows);
+  return channel.kind === 'Light' && isTurningOn(rule) && canRunInDarkPeriod;
+}
+
+/** Returns active hours whose runs all end within the longest light window, or null when no run fits. */
+function findLightHours({ durationMin }: PartialRule, { lightSchedule }: ProfileDraft): ActiveHours | null {
+  const [window] = getLightWindows(lightSchedule).sort(
+    (a, b) => getCoveredMinutes([b]) - getCoveredMinutes([a]),
+  );
+  const lengthMin = window ? getCoveredMinutes([window]) - (durationMin ?? 0) : 0;
+  if (!window || lengthMin <= 0) {
+    return null;
+  }
+  return {
+    activeFrom: toTimeOfDay(window.startMinute),
+    activeTo: toTimeOfDay(window.startMinute + lengthMin),
+  };
 }
 
 function haveCommonHours(rule: PartialRule, other: RuleDraft): boolean {
@@ -67,16 +90,18 @@ export function findRuleWarnings(
   const sharingRules = otherRules.filter(({ enabled, channelId }) => enabled && channelId === channel.id);
   const opposingRules = sharingRules.filter((other) => canOscillate(rule, other));
   const warnings: RuleWarning[] = [];
-  if (channel.kind === 'Relay' && isTurningOn(rule) && rule.durationMin === null) {
+  const isTurningRelayOn = channel.kind === 'Relay' && isTurningOn(rule);
+  if (isTurningRelayOn && rule.durationMin === null) {
     warnings.push({ kind: 'unlimitedRelay' });
+  } else if (isTurningRelayOn && rule.cooldownMin === 0) {
+    warnings.push({ kind: 'relayWithoutCooldown' });
   }
-  if (
-    channel.kind === 'Light' &&
-    isTurningOn(rule) &&
-    activeProfile &&
-    canRunInDarkPeriod(rule, activeProfile)
-  ) {
-    warnings.push({ kind: 'darkPeriod', profileName: activeProfile.name });
+  if (activeProfile && canLightDarkPeriod(rule, channel, activeProfile)) {
+    warnings.push({
+      kind: 'darkPeriod',
+      profileName: activeProfile.name,
+      lightHours: findLightHours(rule, activeProfile),
+    });
   }
   if (opposingRules.length > 0) {
     warnings.push({ kind: 'oscillation', ruleNames: opposingRules.map(({ name }) => name) });

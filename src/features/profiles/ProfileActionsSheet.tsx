@@ -58,7 +58,7 @@ export function ProfileActionsSheet({ profile, onClose }: ProfileActionsSheetPro
         title="Duplicate"
         onPress={() => {
           onClose();
-          createProfile(PROFILE_TYPE.getDraft(profile));
+          createProfile({ ...PROFILE_TYPE.getDraft(profile), name: `${profile.name} copy` });
         }}
       />
       {otherControllers.length > 0 && (

@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconBadge } from '../../ui/IconBadge';
 import { IconButton } from '../../ui/IconButton';
+import { keepNumbersAttached } from '../../ui/keepNumbersAttached';
 import { LightTimeline } from '../../ui/LightTimeline';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
@@ -41,7 +42,7 @@ export function ProfileCard({
   const formatter = useFormatter();
   const isNarrow = useIsNarrowLayout(MIN_INLINE_ACTION_WIDTH);
   const { name, phase, lightSchedule, active } = profile;
-  const summary = `${phase} · ${formatLightHours(lightSchedule)}`;
+  const summary = `${phase} · ${keepNumbersAttached(formatLightHours(lightSchedule))}`;
   const targets = formatTargets(profile, formatter);
   const status = active ? (
     <Row>

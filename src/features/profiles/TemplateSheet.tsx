@@ -4,13 +4,12 @@ import { PHASES } from '../../domain/profile';
 import { PROFILE_TEMPLATES } from '../../domain/profiles/templates';
 import { useFormatter } from '../../state/ControllerScope';
 import { PHASE_APPEARANCE } from '../../ui/appearance';
+import { keepNumbersAttached } from '../../ui/keepNumbersAttached';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { formatLightHours, formatTargets } from './profileText';
 import { useProfileNavigation } from './useProfileNavigation';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export function TemplateSheet({ onClose }: { onClose: () => void }): ReactElement {
   const formatter = useFormatter();
@@ -29,7 +28,7 @@ export function TemplateSheet({ onClose }: { onClose: () => void }): ReactElemen
             key={phase}
             {...PHASE_APPEARANCE[phase]}
             title={phase}
-            subtitle={facts.map((fact) => fact.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
+            subtitle={facts.map(keepNumbersAttached).join(' · ')}
             onPress={() => {
               onClose();
               createProfile(template);

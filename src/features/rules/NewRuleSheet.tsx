@@ -12,6 +12,7 @@ import {
 } from '../../domain/rules/ruleTemplates';
 import { useController } from '../../state/ControllerScope';
 import { useReadings } from '../../state/liveHooks';
+import { createUniqueName } from '../../state/pairing/defaultName';
 import { useActiveProfile } from '../../state/queries/profiles';
 import { SENSOR_APPEARANCE } from '../../ui/appearance';
 import { ListRow } from '../../ui/ListRow';
@@ -45,23 +46,23 @@ export function NewRuleSheet({ existingNames, onClose }: NewRuleSheetProps): Rea
     navigation.navigate('RuleEditor', { controllerId, rule });
   }
 
+  function openTemplate(id: RuleTemplateId): void {
+    const rule = createRuleFromTemplate(id, { sensors, channels, activeProfile });
+    openEditor({ ...rule, name: createUniqueName(rule.name, existingNames) });
+  }
+
   return (
     <Sheet title="New rule" onClose={onClose}>
       <Text color="textMuted">Choose a starting point. You can change everything before you save.</Text>
       {RULE_TEMPLATE_IDS.map((id) => {
         const { sensorType, fields } = RULE_TEMPLATES[id];
-        const hasSensor = sensors.some(({ type }) => type === sensorType);
-        return (
-          <ListRow
-            key={id}
-            {...SENSOR_APPEARANCE[sensorType]}
-            title={fields.name}
-            subtitle={TEMPLATE_SUBTITLES[id][hasSensor ? 'available' : 'unavailable']}
-            disabled={!hasSensor}
-            onPress={() =>
-              openEditor(createRuleFromTemplate(id, { sensors, channels, activeProfile, existingNames }))
-            }
-          />
+        const row = { ...SENSOR_APPEARANCE[sensorType], title: fields.name };
+        const { available, unavailable } = TEMPLATE_SUBTITLES[id];
+        // A disabled row would fade the reason below a readable contrast.
+        return sensors.some(({ type }) => type === sensorType) ? (
+          <ListRow key={id} {...row} subtitle={available} onPress={() => openTemplate(id)} />
+        ) : (
+          <ListRow key={id} {...row} subtitle={unavailable} color="textMuted" />
         );
       })}
       <ListRow

@@ -6,6 +6,7 @@ import type { PartialRule } from '../../domain/rules/partialRule';
 import { describeRule } from '../../domain/rules/ruleSentence';
 import { useFormatter } from '../../state/ControllerScope';
 import { CHANNEL_APPEARANCE, SENSOR_APPEARANCE } from '../../ui/appearance';
+import { keepNumbersAttached } from '../../ui/keepNumbersAttached';
 import { Text } from '../../ui/Text';
 import { spacing, useTheme, type ColorName } from '../../ui/theme';
 
@@ -13,11 +14,6 @@ interface RuleSentenceProps {
   rule: PartialRule;
   equipment: Equipment;
   isLarge?: boolean;
-}
-
-/** Prevents a line break on either side of a number, as in "Fan 1" or "10 min". */
-function keepNumbersAttached(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00A0').replace(/ (\d)/g, '\u00A0$1');
 }
 
 export function RuleSentence({ rule, equipment, isLarge = false }: RuleSentenceProps): ReactElement {

@@ -14,13 +14,13 @@ import type { NamedDraft, StoredRecord } from './recordTypes';
 import { SaveConflictSheet } from './SaveConflictSheet';
 import { SaveErrorNotice } from './SaveErrorNotice';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
-import { useRecordSave, type RecordForm } from './useRecordSave';
+import { useRecordSave, type RecordSaveOptions } from './useRecordSave';
 
 interface RecordEditorProps<
   Draft extends NamedDraft,
   Item extends StoredRecord<Draft>,
   Values extends FieldValues,
-> extends RecordForm<Draft, Item, Values> {
+> extends RecordSaveOptions<Draft, Item, Values> {
   title: string;
   /** Shown in place of the Delete button. */
   deleteRestriction?: string | null;
@@ -37,15 +37,15 @@ export function RecordEditor<
   title,
   deleteRestriction,
   children,
-  ...recordForm
+  ...saveOptions
 }: RecordEditorProps<Draft, Item, Values>): ReactElement {
-  const { type, initialItem, form } = recordForm;
+  const { type, initialItem, form } = saveOptions;
   const navigation = useNavigation();
   const { submitCount } = useFormState({ control: form.control });
   const [isFinished, setIsFinished] = useState(false);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const { status, conflict, saveForm, saveFormOver, loadItem, dismissConflict } = useRecordSave(
-    recordForm,
+    saveOptions,
     () => setIsFinished(true),
   );
   const noun = type.label.toLowerCase();

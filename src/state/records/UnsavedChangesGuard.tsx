@@ -44,7 +44,7 @@ export function UnsavedChangesGuard<Values extends FieldValues>({
   return (
     <ConfirmSheet
       title="Discard your changes?"
-      message="They haven’t been saved to the controller."
+      message="Anything that isn’t saved to the controller will be lost."
       confirmLabel="Discard changes"
       cancelLabel="Keep editing"
       isDestructive

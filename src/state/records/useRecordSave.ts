@@ -7,7 +7,7 @@ import { useRecordWriter } from './useRecordWriter';
 import { useWriteStatus, type WriteStatus } from './useWriteStatus';
 import type { SaveConflict, WriteResult } from './writeResult';
 
-export interface RecordForm<
+export interface RecordSaveOptions<
   Draft extends NamedDraft,
   Item extends StoredRecord<Draft>,
   Values extends FieldValues,
@@ -42,7 +42,15 @@ export function useRecordSave<
   Item extends StoredRecord<Draft>,
   Values extends FieldValues,
 >(
-  { type, initialItem, form, toDraft, toValues, findFieldName, savedTitle }: RecordForm<Draft, Item, Values>,
+  {
+    type,
+    initialItem,
+    form,
+    toDraft,
+    toValues,
+    findFieldName,
+    savedTitle,
+  }: RecordSaveOptions<Draft, Item, Values>,
   onSaved: () => void,
 ): RecordSave<Item> {
   const writer = useRecordWriter(type);

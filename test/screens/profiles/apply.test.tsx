@@ -60,6 +60,33 @@ describe('Apply preview', () => {
     expect(screen.getByText('Light 2 stays on until 21:00.')).toBeOnTheScreen();
   });
 
+  it('says that watering may start when the soil is below the new minimum', async () => {
+    await previewChili({ beforeLaunch: ({ simulator }) => simulator.faults.forceSensorValue('soil', 29) });
+
+    expect(screen.getByText('Soil, pot 1 last read 29 %, below the minimum of 30 %.')).toBeOnTheScreen();
+  });
+
+  it.each([30, null])('does not mention watering for a soil reading of %s', async (value) => {
+    await previewChili({ beforeLaunch: ({ simulator }) => simulator.faults.forceSensorValue('soil', value) });
+
+    expect(screen.queryByText('Watering may start now')).toBeNull();
+  });
+
+  it.each([
+    ['22:00', 1],
+    ['18:45', 0],
+  ])(
+    'for a 15 min light rule that is active until %s, shows %i dark period warnings',
+    async (activeTo, expectedCount) => {
+      const lightRule = { channelId: 'light2', activeFrom: '07:00', activeTo };
+      await previewChili({
+        beforeLaunch: ({ simulator }) => void Object.assign(simulator.state.rules[0]!, lightRule),
+      });
+
+      expect(screen.queryAllByText(/“Mould guard” can turn Light 2 on/)).toHaveLength(expectedCount);
+    },
+  );
+
   it('names the enabled rules', async () => {
     await previewChili({ beforeLaunch: ({ simulator }) => void (simulator.state.rules[1]!.enabled = false) });
 

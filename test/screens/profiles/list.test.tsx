@@ -96,10 +96,10 @@ describe('Duplicating a profile', () => {
     await pressButton('Duplicate');
     await pressButton('Save');
 
-    expect(getProfile(simulator, 'Basil 18/6 2')).toEqual({
+    expect(getProfile(simulator, 'Basil 18/6 copy')).toEqual({
       ...getProfile(simulator, 'basil'),
       id: expect.not.stringMatching('basil'),
-      name: 'Basil 18/6 2',
+      name: 'Basil 18/6 copy',
       active: false,
     });
   });

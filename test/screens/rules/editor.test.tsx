@@ -112,6 +112,14 @@ describe('templates', () => {
     expect(screen.getByText(sentence)).toBeVisible();
   });
 
+  it('numbers a name that is in use', async () => {
+    await openRuleList([{ name: 'vent when humid' }]);
+
+    await openTemplate('Vent when humid');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Vent when humid 2');
+  });
+
   it('asks for the channel when no relay is labelled as a pump', async () => {
     const channels = MAIN_TENT.channels.map((channel) => ({
       ...channel,
@@ -125,12 +133,13 @@ describe('templates', () => {
     expect(screen.getByText('Choose a channel.')).toBeVisible();
   });
 
-  it('disables a template whose sensor the controller lacks', async () => {
+  it('does not offer a template whose sensor the controller lacks', async () => {
     await openRuleList([], { beforeLaunch: ({ simulator }) => simulator.faults.removeSensor('soil') });
 
     await pressButton('New rule');
 
-    expect(screen.getByRole('button', { name: /Needs a soil moisture sensor/ })).toBeDisabled();
+    expect(screen.getByText('Needs a soil moisture sensor.')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Water when dry/ })).toBeNull();
   });
 });
 

@@ -35,6 +35,22 @@ it('removes the dark period warning when the active hours are in the light perio
   expect(screen.queryByText(/dark period/)).toBeNull();
 });
 
+it('sets active hours in which every run ends by lights off, in one tap', async () => {
+  const { simulator } = await openRuleEditor({ channelId: 'light2', durationMin: 30 });
+
+  await pressButton('Limit to light hours');
+  await pressButton('Save');
+
+  expect(simulator.state.rules).toMatchObject([{ activeFrom: '05:00', activeTo: '22:30' }]);
+});
+
+it('offers no active hours for a run that is as long as the light period', async () => {
+  await openRuleEditor({ channelId: 'light2', durationMin: 18 * 60 });
+
+  expect(screen.getByText('No run fits within the light hours of “Basil 18/6”.')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Limit to light hours' })).toBeNull();
+});
+
 it('warns about a relay without a duration', async () => {
   await openRuleEditor({ channelId: 'relay1', durationMin: 1 });
 
@@ -43,10 +59,17 @@ it('warns about a relay without a duration', async () => {
   expect(screen.getByText('Pump has no time limit.')).toBeVisible();
 });
 
+it('warns about a relay whose runs can follow one another without a pause', async () => {
+  await openRuleEditor({ channelId: 'relay1', durationMin: 1, cooldownMin: 60 });
+
+  await enterText('Cooldown', '0');
+
+  expect(screen.getByText('Pump can run without a pause.')).toBeVisible();
+});
+
 it('warns about two rules that would switch a channel back and forth', async () => {
   await openRuleList([{}, { id: 'stop', name: 'Stop', operator: '<', threshold: 65, action: 'Off' }]);
   await pressButton(/^Vent/);
-  expect(screen.queryByText(/back and forth/)).toBeNull();
 
   await enterText('Value', '60');
 
@@ -56,6 +79,7 @@ it('warns about two rules that would switch a channel back and forth', async () 
 it('saves a rule that has a warning', async () => {
   const { simulator } = await openRuleEditor();
   await selectOption('Channel', 'Pump');
+  await enterText('Duration', '');
 
   await pressButton('Save');
 

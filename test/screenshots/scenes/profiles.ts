@@ -79,6 +79,17 @@ const listScenes = [
   createScene('profiles-delete', /can’t be undone/, ({ page }) =>
     pressButtons(page, 'More actions for Chili 12/12', 'Delete'),
   ),
+  createScene(
+    'profiles-apply-warnings',
+    'Watering may start now',
+    ({ page }) => pressButtons(page, 'Apply Herb seedlings'),
+    {
+      prepareSimulators({ simulator }) {
+        simulator.faults.forceSensorValue('soil', 38);
+        simulator.state.rules[0]!.channelId = 'light1';
+      },
+    },
+  ),
   createScene('profiles-apply', 'Lights change now', ({ page }) => pressButtons(page, 'Apply Chili 12/12'), {
     timeOfDay: '20:15',
     prepareSimulators({ simulator, getNowMs }) {

@@ -8,9 +8,10 @@ import { useRecordWriter } from '../../../state/records/useRecordWriter';
 import { useWriteStatus } from '../../../state/records/useWriteStatus';
 import { WriteSheet } from '../../../ui/WriteSheet';
 import { applyProfile } from './applyProfile';
-import { ImmediateEffect } from './ImmediateEffect';
+import { LightChangesNotice } from './LightChangesNotice';
 import { PriorityNotices } from './PriorityNotices';
 import { ProfileComparison } from './ProfileComparison';
+import { WateringNotice } from './WateringNotice';
 
 const TITLES = { success: 'Profile applied', failure: 'Profile not applied' };
 
@@ -41,9 +42,10 @@ export function ApplySheet({ profile: openedProfile, onClose }: ApplySheetProps)
       onConfirm={() => runExclusively(confirmApply)}
       onClose={onClose}
     >
-      <ImmediateEffect schedule={profile.lightSchedule} />
+      <LightChangesNotice schedule={profile.lightSchedule} />
+      <WateringNotice soilMin={profile.soilMin} />
       <ProfileComparison profile={profile} activeProfile={profiles.find(({ active }) => active)} />
-      <PriorityNotices />
+      <PriorityNotices profile={profile} />
     </WriteSheet>
   );
 }

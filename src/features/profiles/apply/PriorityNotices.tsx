@@ -3,8 +3,10 @@ import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Channel } from '../../../domain/channel';
+import type { Profile } from '../../../domain/profile';
 import type { Rule } from '../../../domain/rule';
 import { findDrivingRule } from '../../../domain/rules/drivingRule';
+import { canLightDarkPeriod } from '../../../domain/rules/ruleWarnings';
 import { MINUTE_MS } from '../../../domain/time';
 import { useFormatter } from '../../../state/ControllerScope';
 import { useLiveState } from '../../../state/liveHooks';
@@ -55,11 +57,28 @@ function RuleNotice({ channels }: { channels: Channel[] }): ReactNode {
   );
 }
 
-/** Names the overrides and rules that take priority over any profile. */
-export function PriorityNotices(): ReactElement {
+/** Active hours that suited the previous light schedule may not suit that of `profile`. */
+function DarkPeriodNotice({ channels, profile }: { channels: Channel[]; profile: Profile }): ReactNode {
+  const { data: rules = [] } = useRules();
+  const lines = rules.flatMap((rule) => {
+    const channel = channels.find(({ id }) => id === rule.channelId);
+    return rule.enabled && channel && canLightDarkPeriod(rule, channel, profile)
+      ? [`“${rule.name}” can turn ${channel.label} on. Check its active hours.`]
+      : [];
+  });
+  return (
+    lines.length > 0 && (
+      <Notice tone="warning" title="Light is possible in the dark period" message={lines.join('\n')} />
+    )
+  );
+}
+
+/** Names the overrides and rules that take priority over `profile`. */
+export function PriorityNotices({ profile }: { profile: Profile }): ReactElement {
   const channels = useLiveState((state) => state.channels);
   return (
     <>
+      <DarkPeriodNotice channels={channels} profile={profile} />
       <OverrideNotice channels={channels} />
       <RuleNotice channels={channels} />
     </>

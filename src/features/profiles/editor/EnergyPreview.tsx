@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
+import { calculateCost } from '../../../domain/energy/price';
 import { projectLightEnergy } from '../../../domain/profiles/lighting';
 import type { ProfileValues } from '../../../domain/profiles/profileValues';
 import { useSettings } from '../../../state/AppRuntimeContext';
@@ -35,7 +36,7 @@ export function EnergyPreview({ control }: { control: Control<ProfileValues> }):
   } else {
     statistics.push({
       label: 'Cost per day',
-      value: formatter.formatMoney(dailyKWh * energyPrice, currency),
+      value: formatter.formatMoney(calculateCost(dailyKWh, energyPrice), currency),
     });
   }
   const isUnknown = dailyKWh === 0 && unratedLights.length > 0;

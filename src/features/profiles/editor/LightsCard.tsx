@@ -1,10 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { Fragment, type ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 
 import {
   getEffectiveLights,
-  getFirstTiming,
+  getSharedTiming,
   type ProfileValues,
 } from '../../../domain/profiles/profileValues';
 import { useFormatter } from '../../../state/ControllerScope';
@@ -21,7 +21,6 @@ import { Text } from '../../../ui/Text';
 import { getLightLabel } from '../profileText';
 import { EnergyPreview } from './EnergyPreview';
 import { SchedulePreview } from './SchedulePreview';
-import type { ProfileForm } from './useProfileForm';
 
 const SAME_FOR_ALL_LABEL = 'Same for all lights';
 
@@ -61,12 +60,15 @@ function TimingFields({ control, name, label }: TimingFieldsProps): ReactElement
   );
 }
 
-function setSameForAllLights({ getValues, setValue, clearErrors }: ProfileForm, isSame: boolean): void {
+function setSameForAllLights(
+  { getValues, setValue, clearErrors }: UseFormReturn<ProfileValues>,
+  isSame: boolean,
+): void {
   const values = getValues();
-  const firstTiming = getFirstTiming(values.lights);
+  const sharedTiming = getSharedTiming(values.lights);
   if (isSame) {
-    setValue('allLights', firstTiming, { shouldDirty: true });
-  } else if (!isEqual(values.allLights, firstTiming)) {
+    setValue('allLights', sharedTiming, { shouldDirty: true });
+  } else if (!isEqual(values.allLights, sharedTiming)) {
     // Without an edit in between, switching back restores each light's own schedule.
     setValue('lights', getEffectiveLights(values), { shouldDirty: true });
   }
@@ -74,7 +76,7 @@ function setSameForAllLights({ getValues, setValue, clearErrors }: ProfileForm, 
   clearErrors(['allLights', 'lights']);
 }
 
-export function LightsCard({ form }: { form: ProfileForm }): ReactElement {
+export function LightsCard({ form }: { form: UseFormReturn<ProfileValues> }): ReactElement {
   const { control } = form;
   const channels = useLiveState((state) => state.channels);
   const isSame = useWatch({ control, name: 'isSameForAllLights' });

@@ -1,20 +1,25 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { PHASES, type Profile, type ProfileDraft } from '../../../domain/profile';
-import { findErrorField } from '../../../domain/profiles/profileSchema';
-import { toProfileDraft, toProfileValues } from '../../../domain/profiles/profileValues';
+import {
+  createProfileSchema,
+  findDependentField,
+  findErrorField,
+} from '../../../domain/profiles/profileSchema';
+import { toProfileDraft, toProfileValues, type ProfileValues } from '../../../domain/profiles/profileValues';
 import { useController, useFormatter } from '../../../state/ControllerScope';
 import { useActiveProfile } from '../../../state/queries/profiles';
 import { RecordEditor } from '../../../state/records/RecordEditor';
 import { PROFILE_TYPE } from '../../../state/records/recordTypes';
+import { useRecordForm } from '../../../state/records/useRecordForm';
 import { Card } from '../../../ui/Card';
 import { FormSelectField } from '../../../ui/FormSelectField';
 import { FormTextField } from '../../../ui/FormTextField';
 import { Notice } from '../../../ui/Notice';
 import { LightsCard } from './LightsCard';
 import { ClimateCard, IrrigationCard } from './TargetCards';
-import { useProfileForm } from './useProfileForm';
 
 const PHASE_OPTIONS = PHASES.map((phase) => ({ value: phase, label: phase }));
 const TITLES = { edit: 'Edit profile', create: 'New profile', copy: 'Copy profile' };
@@ -29,7 +34,11 @@ export function ProfileEditorScreen({
 }: StaticScreenProps<ProfileEditorParams>): ReactElement {
   const controller = useController();
   const formatter = useFormatter();
-  const form = useProfileForm(params.source);
+  const form = useRecordForm<ProfileValues>({
+    defaultValues: toProfileValues(params.source, formatter),
+    resolver: yupResolver(createProfileSchema(formatter.options.temperatureUnit)),
+    findDependentField,
+  });
   const initialProfile = params.mode === 'edit' ? params.source : null;
   const activeProfile = useActiveProfile();
   const isActive = initialProfile !== null && activeProfile?.id === initialProfile.id;

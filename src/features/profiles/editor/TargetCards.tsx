@@ -7,6 +7,7 @@ import { useSettings } from '../../../state/AppRuntimeContext';
 import { Card } from '../../../ui/Card';
 import { FieldRow } from '../../../ui/FieldRow';
 import { FormNumberField } from '../../../ui/FormNumberField';
+import { NEXT_FIELD_PROPS } from '../../../ui/nextFieldProps';
 import { Text } from '../../../ui/Text';
 import { VpdPreview } from './VpdPreview';
 
@@ -16,7 +17,8 @@ interface TargetCardProps {
 
 function TargetInput(props: TargetCardProps & { name: TargetField; label: string }): ReactElement {
   const { unit } = getTargetLimits(props.name, useSettings().temperatureUnit);
-  return <FormNumberField {...props} unit={unit} />;
+  const isLastField = props.name === 'soilMax';
+  return <FormNumberField {...props} unit={unit} {...(!isLastField && NEXT_FIELD_PROPS)} />;
 }
 
 export function ClimateCard({ control }: TargetCardProps): ReactElement {

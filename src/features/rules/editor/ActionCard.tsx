@@ -3,10 +3,12 @@ import { useWatch } from 'react-hook-form';
 
 import type { RuleAction } from '../../../domain/rule';
 import { findRuleChannel } from '../../../domain/rules/equipment';
+import { getRunLimitsForAction } from '../../../domain/rules/runLimits';
 import { Card } from '../../../ui/Card';
 import { FieldRow } from '../../../ui/FieldRow';
 import { FormNumberField } from '../../../ui/FormNumberField';
 import { FormSelectField } from '../../../ui/FormSelectField';
+import { NEXT_FIELD_PROPS } from '../../../ui/nextFieldProps';
 import type { Option } from '../../../ui/OptionSheet';
 import { Text } from '../../../ui/Text';
 import type { RuleFormProps } from '../useDraftRule';
@@ -17,7 +19,9 @@ const ACTION_OPTIONS: Option<RuleAction>[] = [
   { value: 'SetLevel', label: 'Set level', description: 'For dimmable lights and fans.' },
 ];
 
-export function ActionCard({ form: { control }, context: { equipment } }: RuleFormProps): ReactElement {
+export function ActionCard({ form, context }: RuleFormProps): ReactElement {
+  const { control } = form;
+  const { equipment } = context;
   const [channelId, action] = useWatch({ control, name: ['channelId', 'action'] });
   const isMissing = channelId !== '' && !findRuleChannel({ channelId }, equipment);
   const channelOptions = equipment.channels.map(({ id, label, kind, dimmable }) => ({
@@ -25,6 +29,13 @@ export function ActionCard({ form: { control }, context: { equipment } }: RuleFo
     label,
     description: `${kind}, ${dimmable ? 'dimmable' : 'on or off'}`,
   }));
+
+  function updateRunLimits(): void {
+    const { durationMin, cooldownMin } = getRunLimitsForAction(form.getValues(), context);
+    form.setValue('durationMin', durationMin, { shouldDirty: true, shouldValidate: true });
+    form.setValue('cooldownMin', cooldownMin, { shouldDirty: true, shouldValidate: true });
+  }
+
   return (
     <Card title="Then" gap="sm">
       <FieldRow>
@@ -33,12 +44,26 @@ export function ActionCard({ form: { control }, context: { equipment } }: RuleFo
           name="channelId"
           label="Channel"
           options={channelOptions}
-          hint={isMissing ? 'Its channel was removed.' : undefined}
+          onChange={updateRunLimits}
+          hint={isMissing ? 'The old channel was removed.' : undefined}
         />
-        <FormSelectField control={control} name="action" label="Action" options={ACTION_OPTIONS} />
+        <FormSelectField
+          control={control}
+          name="action"
+          label="Action"
+          options={ACTION_OPTIONS}
+          onChange={updateRunLimits}
+        />
       </FieldRow>
       {action === 'SetLevel' && (
-        <FormNumberField control={control} name="level" label="Level" unit="%" isInteger />
+        <FormNumberField
+          control={control}
+          name="level"
+          label="Level"
+          unit="%"
+          isInteger
+          {...NEXT_FIELD_PROPS}
+        />
       )}
       <FieldRow>
         <FormNumberField
@@ -48,6 +73,7 @@ export function ActionCard({ form: { control }, context: { equipment } }: RuleFo
           placeholder="No limit"
           unit="min"
           isInteger
+          {...NEXT_FIELD_PROPS}
         />
         <FormNumberField control={control} name="cooldownMin" label="Cooldown" unit="min" isInteger />
       </FieldRow>

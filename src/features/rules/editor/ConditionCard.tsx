@@ -9,6 +9,7 @@ import { Card } from '../../../ui/Card';
 import { FieldRow } from '../../../ui/FieldRow';
 import { FormNumberField } from '../../../ui/FormNumberField';
 import { FormSelectField } from '../../../ui/FormSelectField';
+import { NEXT_FIELD_PROPS } from '../../../ui/nextFieldProps';
 import type { Option } from '../../../ui/OptionSheet';
 import { SelectField } from '../../../ui/SelectField';
 import type { RuleFormProps } from '../useDraftRule';
@@ -42,7 +43,7 @@ function SensorField({ form, context }: RuleFormProps): ReactElement {
       label="Sensor"
       options={options}
       value={field.value}
-      hint={isMissing ? 'Its sensor was removed.' : undefined}
+      hint={isMissing ? 'The old sensor was removed.' : undefined}
       error={fieldState.error?.message}
       disabled={options.length === 0}
       placeholder={options.length === 0 ? 'None connected' : undefined}
@@ -63,6 +64,7 @@ function ThresholdField({
       label="Value"
       unit={sensor && formatter.formatUnit(sensor)}
       isSigned={getThresholdLimits(sensor, formatter.options.temperatureUnit).min < 0}
+      {...NEXT_FIELD_PROPS}
     />
   );
 }

@@ -1,12 +1,19 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 
 import type { Rule, RuleDraft } from '../../../domain/rule';
 import { hasAllNumbers, type PartialRule } from '../../../domain/rules/partialRule';
 import { createRuleFormValues, readRuleForm, type RuleFormValues } from '../../../domain/rules/ruleForm';
+import {
+  createRuleFormSchema,
+  findDependentField,
+  findErrorField,
+} from '../../../domain/rules/ruleFormSchema';
 import { useFormatter } from '../../../state/ControllerScope';
 import { RecordEditor } from '../../../state/records/RecordEditor';
 import { RULE_TYPE } from '../../../state/records/recordTypes';
+import { useRecordForm } from '../../../state/records/useRecordForm';
 import { BacktestCard } from '../backtest/BacktestCard';
 import { RuleSentence } from '../RuleSentence';
 import { useDraftRule, type RuleFormProps } from '../useDraftRule';
@@ -16,7 +23,6 @@ import { ActiveHoursCard } from './ActiveHoursCard';
 import { ConditionCard } from './ConditionCard';
 import { NameCard } from './NameCard';
 import { RuleWarnings } from './RuleWarnings';
-import { useRuleForm } from './useRuleForm';
 
 type RuleEditorScreenProps = StaticScreenProps<{
   controllerId: string;
@@ -35,7 +41,11 @@ export function RuleEditorScreen({ route }: RuleEditorScreenProps): ReactElement
   const equipment = useEquipment();
   const formatter = useFormatter();
   const context = useMemo(() => ({ initialRule: rule, equipment, formatter }), [rule, equipment, formatter]);
-  const form = useRuleForm(context);
+  const form = useRecordForm<RuleFormValues>({
+    defaultValues: createRuleFormValues(context),
+    resolver: yupResolver(createRuleFormSchema(context)),
+    findDependentField,
+  });
 
   function toDraft(values: RuleFormValues, sourceRule: Rule | null): RuleDraft {
     const draft = readRuleForm(values, { ...context, initialRule: sourceRule ?? rule });
@@ -43,12 +53,6 @@ export function RuleEditorScreen({ route }: RuleEditorScreenProps): ReactElement
       throw new Error('toDraft requires values that the rule form schema accepts');
     }
     return draft;
-  }
-
-  function findFieldName(errorKey: string): keyof RuleFormValues | null {
-    const values = form.getValues();
-    const hasNoErrorText = errorKey === 'enabled' || (errorKey === 'level' && values.action !== 'SetLevel');
-    return Object.hasOwn(values, errorKey) && !hasNoErrorText ? (errorKey as keyof RuleFormValues) : null;
   }
 
   return (
@@ -59,7 +63,7 @@ export function RuleEditorScreen({ route }: RuleEditorScreenProps): ReactElement
       form={form}
       toDraft={toDraft}
       toValues={(initialRule) => createRuleFormValues({ ...context, initialRule })}
-      findFieldName={findFieldName}
+      findFieldName={(errorKey) => findErrorField(errorKey, form.getValues())}
     >
       <LiveSentence form={form} context={context} />
       <ConditionCard form={form} context={context} />

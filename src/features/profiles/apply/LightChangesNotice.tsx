@@ -7,6 +7,7 @@ import { SECOND_MS } from '../../../domain/time';
 import { useController } from '../../../state/ControllerScope';
 import { useLiveState } from '../../../state/liveHooks';
 import { useNow } from '../../../state/useNow';
+import { keepNumbersAttached } from '../../../ui/keepNumbersAttached';
 import { Notice } from '../../../ui/Notice';
 
 const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
@@ -33,7 +34,7 @@ function describeChanges(changes: LightChange[]): string {
 }
 
 /** Says which lights switch at the moment that `schedule` is applied. */
-export function ImmediateEffect({ schedule }: { schedule: LightScheduleEntry[] }): ReactElement {
+export function LightChangesNotice({ schedule }: { schedule: LightScheduleEntry[] }): ReactElement {
   const { timeZone } = useController();
   const nowMs = useNow(REFRESH_INTERVAL_MS);
   const channels = useLiveState((state) => state.channels);
@@ -54,6 +55,11 @@ export function ImmediateEffect({ schedule }: { schedule: LightScheduleEntry[] }
     return <Notice icon={Lightbulb} title="No light changes now" />;
   }
   return (
-    <Notice tone="warning" icon={Lightbulb} title="Lights change now" message={describeChanges(changes)} />
+    <Notice
+      tone="warning"
+      icon={Lightbulb}
+      title="Lights change now"
+      message={keepNumbersAttached(describeChanges(changes))}
+    />
   );
 }
