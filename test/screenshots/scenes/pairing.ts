@@ -183,11 +183,14 @@ export const scenes: Scene[] = [
   {
     name: 'pair-saved-serial',
     pairedCount: 1,
-    async prepareScreen({ page, addresses }) {
+    definitions: [MAIN_TENT, SEEDLING_SHELF],
+    async prepareScreen({ page, addresses, simulators }) {
+      // The second simulator stands for the first one's VPN address.
+      simulators[1]!.faults.setInterceptor(() => Response.json({ token: 'token', serial: MAIN_TENT.serial }));
       await pressButton(page, /switch controller/);
       await pressButton(page, 'Add controller');
       await pressButton(page, 'Enter address manually');
-      await submitAddress(page, 'localhost', String(addresses[0]!.port));
+      await submitAddress(page, addresses[1]!.host, String(addresses[1]!.port));
       await submitPassword(page, MAIN_TENT.password, 'Main tent is already paired');
     },
   },
