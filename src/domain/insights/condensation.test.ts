@@ -29,4 +29,22 @@ describe('condensation risk', () => {
 
     expect(listEventKinds(createReport(recordings, REPORT_DAY, null))).toEqual(expectedKinds);
   });
+
+  it('is found in the coldest air that a sensor can report', () => {
+    const recordings = [
+      recordDay('Temperature', [['00:00', '24:00', -40]]),
+      recordDay('Humidity', [['02:00', '03:00', 82]]),
+    ];
+
+    expect(listEventKinds(createReport(recordings, REPORT_DAY, null))).toEqual(['condensation']);
+  });
+
+  it.each([
+    ['23:57', false],
+    ['24:00', true],
+  ])('that lasts until %s is ongoing: %s', (endTime, isOngoing) => {
+    const recordings = [recordDay('Temperature'), recordDay('Humidity', [['23:00', endTime, 95]])];
+
+    expect(createReport(recordings, REPORT_DAY, null).groups).toMatchObject([{ events: [{ isOngoing }] }]);
+  });
 });

@@ -2,9 +2,10 @@ import type { History } from '../history/history';
 import { findIndexRange } from '../history/seriesOperations';
 import { MINUTE_MS, type TimeRange } from '../time';
 import type { Peak } from './event';
+import { isLoggingDelay } from './gaps';
 import { clipRanges } from './rangeOverlap';
 
-const DEFAULT_MIN_DURATION_MS = 10 * MINUTE_MS;
+export const MIN_EPISODE_DURATION_MS = 10 * MINUTE_MS;
 /** A return within the limit that lasts no longer than this does not end an episode. */
 const MAX_RETURN_MS = 20 * MINUTE_MS;
 
@@ -36,11 +37,12 @@ interface EpisodeOptions {
 export function findEpisodes(
   history: History,
   periods: LimitPeriod[],
-  { range, side, minDurationMs = DEFAULT_MIN_DURATION_MS }: EpisodeOptions,
+  { range, side, minDurationMs = MIN_EPISODE_DURATION_MS }: EpisodeOptions,
 ): Episode[] {
   const { timesMs, values, durationsMs, gaps } = history;
   const sign = side === 'above' ? 1 : -1;
-  const endsInGap = gaps.at(-1)?.endMs === history.range.endMs;
+  const lastGap = gaps.at(-1);
+  const endsInGap = lastGap?.endMs === history.range.endMs && !isLoggingDelay(lastGap, history.range);
   const episodes: Episode[] = [];
   let episode: Episode | undefined;
   let continuesUntilMs = -Infinity;
@@ -49,6 +51,7 @@ export function findEpisodes(
     if (period.isRamp && continuesUntilMs >= period.startMs) {
       continuesUntilMs = period.endMs + MAX_RETURN_MS;
     }
+    const rampEndMs = period.isRamp ? period.endMs : 0;
     const [startIndex, endIndex] = findIndexRange(history, period);
     for (let index = startIndex; index < endIndex; index += 1) {
       const value = values[index] ?? 0;
@@ -65,10 +68,11 @@ export function findEpisodes(
         episode.peak = { timeMs, value };
       }
       episode.excess = excess > episode.excess ? excess : episode.excess;
-      episode.endMs = Math.min(timeMs + (durationsMs[index] ?? 0), range.endMs);
+      const sampleEndMs = timeMs + (durationsMs[index] ?? 0);
+      episode.endMs = sampleEndMs < range.endMs ? sampleEndMs : range.endMs;
       episode.beyondLimitMs += episode.endMs - timeMs;
       episode.isOngoing = index === values.length - 1 && !endsInGap;
-      continuesUntilMs = Math.max(episode.endMs, period.isRamp ? period.endMs : 0) + MAX_RETURN_MS;
+      continuesUntilMs = (episode.endMs > rampEndMs ? episode.endMs : rampEndMs) + MAX_RETURN_MS;
     }
   }
   return episodes.filter(({ beyondLimitMs }) => beyondLimitMs >= minDurationMs);

@@ -12,6 +12,11 @@ export interface SensorGaps {
   gaps: TimeRange[];
 }
 
+/** The newest samples may be absent only because the controller logs late or its clock lags. */
+export function isLoggingDelay(gap: TimeRange, historyRange: TimeRange): boolean {
+  return gap.endMs === historyRange.endMs && getDurationMs(gap) < MIN_REPORTED_GAP_MS;
+}
+
 /** Returns the gaps that every sensor has. One that starts with the history may predate the controller. */
 export function findPowerCuts(recordings: RecordedReading[], range: TimeRange): ReportEvent[] {
   const recordingsWithSamples = recordings.filter(({ history }) => history.values.length > 0);
@@ -19,10 +24,11 @@ export function findPowerCuts(recordings: RecordedReading[], range: TimeRange): 
   if (!first) {
     return [];
   }
+  const historyRange = first.history.range;
   const commonGaps = recordingsWithSamples
     .map(({ history }) => history.gaps)
     .reduce((common, gaps) => common.flatMap((gap) => clipRanges(gaps, gap)))
-    .filter(({ startMs }) => startMs > first.history.range.startMs);
+    .filter((gap) => gap.startMs > historyRange.startMs && !isLoggingDelay(gap, historyRange));
   const missingRanges = mergeRanges(recordings.flatMap(({ history }) => history.missingRanges));
   const shortestIntervalMs = Math.min(
     ...recordingsWithSamples.map(({ history }) => history.medianIntervalMs),

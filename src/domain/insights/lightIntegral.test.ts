@@ -27,6 +27,12 @@ describe('calculateLightIntegrals', () => {
     expect(calculateLightIntegrals(recordDay('Light').history, 'UTC').days[0]?.value).toBeNull();
   });
 
+  it('has no value when only the dark hours were recorded', () => {
+    const { history } = recordDay('Light', [['02:00', '24:00', null]]);
+
+    expect(calculateLightIntegrals(history, 'UTC').last24Hours.value).toBeNull();
+  });
+
   it("ends with the controller's unfinished day", () => {
     const series = createRegularSeries(new Array(7 * 24).fill(100), 60);
     const history = createHistory(series, 'Light', { startMs: 0, endMs: 7 * DAY_MS });

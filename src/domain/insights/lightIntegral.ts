@@ -8,9 +8,11 @@ import { measureOverlapMs } from './rangeOverlap';
 const DAY_COUNT = 7;
 const MICROMOLES_PER_MOLE = 1e6;
 const MAX_IGNORED_GAP_MS = 10 * MINUTE_MS;
+/** A smaller sum would read as a day without light, though the light hours may be in the gaps. */
+const MIN_PARTIAL_INTEGRAL = 0.1;
 
 export interface LightIntegral extends TimeRange {
-  /** In mol/m². Null without a sample. */
+  /** In mol/m². Null without a sample, or when the range has gaps and only its dark hours were recorded. */
   value: number | null;
   /** Whether the range has gaps or has not ended, so that the true value may be higher. */
   isPartial: boolean;
@@ -24,11 +26,12 @@ export interface LightIntegrals {
 
 function integrateLight(history: History, range: TimeRange): LightIntegral {
   const statistics = calculateStatistics(history, [range]);
+  const value = statistics && (statistics.average * statistics.coveredMs) / SECOND_MS / MICROMOLES_PER_MOLE;
+  const hasGaps = measureOverlapMs(range, history.gaps) > MAX_IGNORED_GAP_MS;
   return {
     ...range,
-    value: statistics && (statistics.average * statistics.coveredMs) / SECOND_MS / MICROMOLES_PER_MOLE,
-    isPartial:
-      range.endMs > history.range.endMs || measureOverlapMs(range, history.gaps) > MAX_IGNORED_GAP_MS,
+    value: hasGaps && (value ?? 0) < MIN_PARTIAL_INTEGRAL ? null : value,
+    isPartial: hasGaps || range.endMs > history.range.endMs,
   };
 }
 

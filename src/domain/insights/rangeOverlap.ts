@@ -20,18 +20,25 @@ function findFirstIndex(ranges: TimeRange[], isReached: (range: TimeRange) => bo
   return low;
 }
 
+/** Returns those of the sorted, disjoint `ranges` that overlap `bounds`. */
+function findOverlappingRanges<Range extends TimeRange>(ranges: Range[], bounds: TimeRange): Range[] {
+  return ranges.slice(
+    findFirstIndex(ranges, ({ endMs }) => endMs > bounds.startMs),
+    findFirstIndex(ranges, ({ startMs }) => startMs >= bounds.endMs),
+  );
+}
+
 /** Restricts the sorted, disjoint `ranges` to `bounds`, and drops those outside. */
 export function clipRanges<Range extends TimeRange>(ranges: Range[], bounds: TimeRange): Range[] {
-  return ranges
-    .slice(
-      findFirstIndex(ranges, ({ endMs }) => endMs > bounds.startMs),
-      findFirstIndex(ranges, ({ startMs }) => startMs >= bounds.endMs),
-    )
-    .map((range) => ({
-      ...range,
-      startMs: Math.max(range.startMs, bounds.startMs),
-      endMs: Math.min(range.endMs, bounds.endMs),
-    }));
+  return findOverlappingRanges(ranges, bounds).map((range) =>
+    range.startMs >= bounds.startMs && range.endMs <= bounds.endMs
+      ? range
+      : {
+          ...range,
+          startMs: Math.max(range.startMs, bounds.startMs),
+          endMs: Math.min(range.endMs, bounds.endMs),
+        },
+  );
 }
 
 /** Returns how much of `range` the sorted, disjoint `ranges` cover. */

@@ -92,6 +92,26 @@ describe('gaps', () => {
     expect(getVerdict(report)).toBe('incomplete');
   });
 
+  it.each([
+    ['23:55', 'allClear'],
+    ['23:50', 'events'],
+  ])('judges a record that ends at %s as %s', (endTime, verdict) => {
+    const recording = recordDay('Temperature', [[endTime, '24:00', null]]);
+
+    expect(getVerdict(createReport([recording], REPORT_DAY, REPORT_BASIS))).toBe(verdict);
+  });
+
+  it('keeps an event ongoing while the newest samples are late', () => {
+    const recording = recordDay('Temperature', [
+      ['23:55', '24:00', null],
+      ['23:00', '24:00', 35],
+    ]);
+
+    expect(createReport([recording], REPORT_DAY, REPORT_BASIS).groups).toMatchObject([
+      { events: [{ kind: 'tooWarm', isOngoing: true }] },
+    ]);
+  });
+
   it('reports a power cut that began before the report', () => {
     const range = { ...REPORT_DAY, startMs: toEpochMs('03:00') };
 
@@ -118,7 +138,17 @@ describe('getVerdict', () => {
   });
 
   it('is not all clear without a profile', () => {
-    expect(getVerdict(createReport([recordDay('Temperature')], REPORT_DAY, null))).toBe('notScored');
+    expect(getVerdict(createReport([recordDay('Temperature')], REPORT_DAY, null))).toBe('noTargets');
+  });
+
+  it.each([
+    ['23:06', 'tooEarly'],
+    ['23:05', 'events'],
+  ])('judges a day that is too warm, with targets from %s, as %s', (changeTime, verdict) => {
+    const recording = recordDay('Temperature', [['22:00', '24:00', 35]]);
+    const basis = { ...REPORT_BASIS, targetsChangedAtMs: toEpochMs(changeTime) };
+
+    expect(getVerdict(createReport([recording], REPORT_DAY, basis))).toBe(verdict);
   });
 
   it('is not all clear without a sample', () => {

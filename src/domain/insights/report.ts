@@ -5,6 +5,7 @@ import type { SensorType } from '../sensor';
 import type { TimeRange } from '../time';
 import { findCondensation } from './condensation';
 import { mergeConsequences } from './consequences';
+import { MIN_EPISODE_DURATION_MS } from './episodes';
 import type { RecordedReading, ReportEvent } from './event';
 import { groupEvents, type EventGroup } from './eventGroups';
 import { findExcursions, isScoredReading, RAMP_DURATION_MS } from './excursions';
@@ -26,9 +27,11 @@ export interface Report {
   sensorGaps: SensorGaps[];
   /** The parts of `range` that could not be downloaded for at least one sensor. */
   missingRanges: TimeRange[];
+  /** The number of samples that were left out as sensor faults. */
+  faultCount: number;
 }
 
-export type Verdict = 'events' | 'noReadings' | 'incomplete' | 'notScored' | 'allClear';
+export type Verdict = 'events' | 'noReadings' | 'incomplete' | 'noTargets' | 'tooEarly' | 'allClear';
 
 function compareWithProfile(
   recordings: RecordedReading[],
@@ -85,11 +88,13 @@ export function createReport(
     scoredFromMs: changedAtMs > range.startMs ? changedAtMs : null,
     sensorGaps: findSensorGaps(checkedRecordings, powerCuts, range),
     missingRanges: clipRanges(mergeRanges(recordings.flatMap(({ history }) => history.missingRanges)), range),
+    faultCount: checkedRecordings.reduce((count, { history }) => count + history.faultCount, 0),
   };
 }
 
-/** All clear requires complete data that was compared with a profile. */
-export function getVerdict({ groups, hasSamples, sensorGaps, missingRanges, scores }: Report): Verdict {
+/** All clear requires complete data that was compared with a profile for long enough to show an event. */
+export function getVerdict(report: Report): Verdict {
+  const { range, groups, hasSamples, sensorGaps, missingRanges, scores, scoredFromMs } = report;
   if (groups.length > 0) {
     return 'events';
   }
@@ -99,5 +104,13 @@ export function getVerdict({ groups, hasSamples, sensorGaps, missingRanges, scor
   if (sensorGaps.length > 0 || missingRanges.length > 0) {
     return 'incomplete';
   }
-  return getTotalPercent(scores) === null ? 'notScored' : 'allClear';
+  // No excursion can be found this soon after a change of targets, however far off the climate is.
+  if (
+    scores.length > 0 &&
+    scoredFromMs !== null &&
+    range.endMs - scoredFromMs < RAMP_DURATION_MS + MIN_EPISODE_DURATION_MS
+  ) {
+    return 'tooEarly';
+  }
+  return getTotalPercent(scores) === null ? 'noTargets' : 'allClear';
 }

@@ -40,6 +40,8 @@ export function EventGroupRow({
   );
   const namesSensor = hasSimilarSensors && kind !== 'powerCut' && REPEATABLE_TYPES.has(reading.type);
   const isOngoing = context.isCurrent && events.some((event) => event.isOngoing);
+  const title = describeGroupTitle(group, context);
+  const toggleLabel = isExpanded ? 'Show less' : `Show all ${events.length}`;
 
   function openEvent({ startMs, endMs }: ReportEvent): void {
     navigation.navigate('SensorDetail', {
@@ -54,7 +56,7 @@ export function EventGroupRow({
       <ListRow
         icon={isNarrow ? undefined : icon}
         color={color}
-        title={describeGroupTitle(group, context)}
+        title={title}
         subtitle={[...(namesSensor ? [reading.label] : []), ...listGroupDetails(group, context)].join('\n')}
         onPress={() => openEvent(events[0])}
       />
@@ -65,7 +67,8 @@ export function EventGroupRow({
             {events.length > 1 && (
               <Button
                 variant="text"
-                label={isExpanded ? 'Show less' : `Show all ${events.length}`}
+                label={toggleLabel}
+                accessibilityLabel={`${toggleLabel}: ${title}`}
                 onPress={() => setIsExpanded(!isExpanded)}
               />
             )}

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { Reading } from '../../domain/reading';
 import { isPpfdSensor } from '../../domain/sensor';
+import { MINUTE_MS } from '../../domain/time';
 import { useSession } from '../../state/ControllerScope';
 import { useHistories } from '../../state/history/useHistories';
 import {
@@ -18,6 +19,7 @@ import { useSummaryUpdate } from '../../state/insights/summaryHistories';
 import { REPORT_REFRESH_INTERVAL_MS } from '../../state/insights/useReport';
 import { useReportReadings } from '../../state/insights/useReportReadings';
 import { useVisit } from '../../state/insights/useVisit';
+import { useNow } from '../../state/useNow';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -35,10 +37,11 @@ const PERIOD_LABELS: Record<ReportPeriod, string> = {
 
 function InsightsContent({ readings }: { readings: Reading[] }): ReactElement {
   const visit = useVisit();
+  const nowMs = useNow(MINUTE_MS);
   const [selectedPeriod, setSelectedPeriod] = useState<ReportPeriod>();
   const periods = listReportPeriods(visit);
   const shownPeriod = periods.find((period) => period === selectedPeriod) ?? getDefaultPeriod(visit);
-  const period = limitPeriod(shownPeriod, visit);
+  const period = limitPeriod(shownPeriod, visit, nowMs);
   const span = getHistorySpan(period, visit);
   const query = useHistories(readings, span, { refreshIntervalMs: REPORT_REFRESH_INTERVAL_MS });
   useSummaryUpdate(readings, span, query.data);

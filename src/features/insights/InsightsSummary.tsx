@@ -38,7 +38,7 @@ export function InsightsSummary(): ReactNode {
   const isDisconnected = useLiveState(({ status }) => status === 'Offline' || status === 'AuthFailed');
   const readings = useReportReadings();
   const visit = useVisit();
-  const period = limitPeriod(getDefaultPeriod(visit), visit);
+  const period = limitPeriod(getDefaultPeriod(visit), visit, nowMs);
   const isVisible = useIsFocused() && visit !== undefined;
   const report = useReport(readings, useSummaryHistories(readings, getHistorySpan(period, visit), isVisible));
   const isCurrent = useIsCurrent(report?.range.endMs, nowMs);

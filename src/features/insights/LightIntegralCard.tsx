@@ -7,6 +7,7 @@ import { DAY_MS, MINUTE_MS } from '../../domain/time';
 import { useFormatter } from '../../state/ControllerScope';
 import type { ReadingHistory } from '../../state/history/loadHistories';
 import { useHistories } from '../../state/history/useHistories';
+import { useHistoryProblem } from '../../state/history/useHistoryProblem';
 import { REPORT_REFRESH_INTERVAL_MS, useIsCurrent } from '../../state/insights/useReport';
 import { useNow } from '../../state/useNow';
 import { Button } from '../../ui/Button';
@@ -18,7 +19,6 @@ import { Text } from '../../ui/Text';
 import { radius } from '../../ui/theme';
 import { describeTime } from './describeTime';
 import { formatIntegral, LightIntegralChart, PARTIAL_MARK } from './LightIntegralChart';
-import { useHistoryProblem } from '../../state/history/useHistoryProblem';
 
 function LightIntegrals({ label, history }: { label: string; history: ReadingHistory }): ReactElement {
   const formatter = useFormatter();
@@ -31,7 +31,12 @@ function LightIntegrals({ label, history }: { label: string; history: ReadingHis
     [history, timeZone],
   );
   if (history.values.length === 0) {
-    return <Text color="textMuted">{label} has no readings to add up.</Text>;
+    const cause = history.missingRanges.length > 0 ? 'didn’t load' : 'has no readings to add up';
+    return (
+      <Text color="textMuted">
+        The history of {label} {cause}.
+      </Text>
+    );
   }
   return (
     <>

@@ -6,6 +6,7 @@ import type { Reading } from '../../domain/reading';
 import { MINUTE_MS } from '../../domain/time';
 import { useFormatter } from '../../state/ControllerScope';
 import type { HistoryQuery } from '../../state/history/useHistories';
+import { useHistoryProblem, type HistoryProblem } from '../../state/history/useHistoryProblem';
 import type { ReportPeriod } from '../../state/insights/reportPeriods';
 import { useIsCurrent, useReport } from '../../state/insights/useReport';
 import { useNow } from '../../state/useNow';
@@ -22,7 +23,6 @@ import { describeTime } from './describeTime';
 import { Footnote } from './Footnote';
 import { ProfileNotice } from './ProfileNotice';
 import { TimeInRangeCard } from './TimeInRangeCard';
-import { useHistoryProblem, type HistoryProblem } from '../../state/history/useHistoryProblem';
 import { VerdictCard } from './VerdictCard';
 
 function LoadingProgress({ query }: { query: HistoryQuery }): ReactElement {

@@ -11,6 +11,7 @@ import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, spacing, useTheme } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 function formatPercent(percent: number | null): string {
   return percent === null ? MISSING_VALUE : `${percent} %`;
@@ -18,6 +19,7 @@ function formatPercent(percent: number | null): string {
 
 function ScoreRow({ score, isCurrent }: { score: Score; isCurrent: boolean }): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const { reading, day, night } = score;
   const { icon, color } = SENSOR_APPEARANCE[reading.type];
   const hue = isCurrent ? color : 'textMuted';
@@ -32,19 +34,19 @@ function ScoreRow({ score, isCurrent }: { score: Score; isCurrent: boolean }): R
       aria-label={`${reading.label}: ${formatPercent(percent)} in range. ${details.join(', ')}`}
       gap="xs"
     >
-      <Row wrap justify="space-between" style={styles.line}>
-        <Row gap="sm" style={styles.label}>
-          <Icon icon={icon} color={hue} size={18} />
-          <Text weight="semibold">{reading.label}</Text>
-        </Row>
-        <Text weight="bold" color={isCurrent ? 'text' : 'textMuted'}>
+      <View style={!isNarrow && styles.header}>
+        {!isNarrow && <Icon icon={icon} color={hue} size={18} />}
+        <Text weight="semibold" style={styles.label}>
+          {reading.label}
+        </Text>
+        <Text weight="bold" color={isCurrent ? 'text' : 'textMuted'} style={styles.percent}>
           {formatPercent(percent)}
         </Text>
-      </Row>
+      </View>
       <View style={[styles.track, { backgroundColor: colors.surfaceRaised }]}>
         <View style={[styles.fill, { width: `${percent ?? 0}%`, backgroundColor: colors[hue] }]} />
       </View>
-      <Row wrap style={styles.line}>
+      <Row wrap style={styles.details}>
         {details.map((detail) => (
           <Text key={detail} variant="caption" color="textMuted">
             {detail}
@@ -69,8 +71,10 @@ export function TimeInRangeCard({ scores, isCurrent }: { scores: Score[]; isCurr
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: spacing.md },
-  label: { maxWidth: '100%' },
+  details: { columnGap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flexGrow: 1 },
+  percent: { flexShrink: 0 },
   track: { height: 6, marginTop: 2, borderRadius: radius.pill },
   fill: { flex: 1, borderRadius: radius.pill },
 });

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -30,7 +31,7 @@ function EventList({ report, context }: VerdictProps): ReactElement {
         </Text>
         <Text variant="caption" color="textMuted">
           {capitalizeText(describePeriod(report, context))}
-          {groups.length > 1 && ', worst first'}
+          {groups.length > 1 && ' · worst first'}
         </Text>
       </Stack>
       {groups.map((group) => (
@@ -68,24 +69,36 @@ export function VerdictCard({ report, context }: VerdictProps): ReactElement {
     return <AllClear report={report} context={context} />;
   }
   const period = describePeriod(report, context);
-  const { title, message } = {
+  const state = {
     allClear: {
-      title: 'Nothing found',
-      message: `Nothing went wrong ${period}. Later readings aren’t known yet.`,
+      icon: Check,
+      title: 'No problems found',
+      message: `Nothing went wrong ${describeScoredPeriod(report, context)}. Later readings aren’t known yet.`,
     },
     incomplete: {
+      icon: CircleQuestionMark,
       title: 'Only partly checked',
-      message: `The readings ${period} show no problem, but some are missing.`,
+      message: `Some readings are missing ${period}. The rest show no problem.`,
     },
-    notScored: {
+    noTargets: {
+      icon: CircleQuestionMark,
       title: 'Only partly checked',
-      message: `No problem showed ${period}, but nothing was compared with a target.`,
+      message: `No problem showed ${period}. Nothing was compared with a target.`,
     },
-    noReadings: { title: 'No readings', message: `The controller recorded nothing ${period}.` },
+    tooEarly: {
+      icon: Hourglass,
+      title: 'Too early to tell',
+      message: 'The climate gets about an hour to reach the new targets.',
+    },
+    noReadings: {
+      icon: CircleQuestionMark,
+      title: 'No readings',
+      message: `The controller recorded nothing ${period}.`,
+    },
   }[verdict];
   return (
     <Card style={styles.neutral}>
-      <EmptyState icon={CircleDashed} color="textMuted" title={title} message={message} />
+      <EmptyState color="textMuted" {...state} />
     </Card>
   );
 }

@@ -78,12 +78,14 @@ export function VpdCard(): ReactNode {
   const sensors = useLiveState((state) => state.sensors);
   const isOnline = useLiveState(({ status }) => status === 'Online');
   const nowMs = useNow(MINUTE_MS / 4);
+  const profile = useActiveProfile();
   const { temperature, humidity } = getPrimarySensors(sensors, useController());
   if (!temperature || !humidity) {
     return null;
   }
   const temperatureC = getValidValue(temperature);
   const humidityPercent = getValidValue(humidity);
+  const hasBand = Boolean(profile) && temperatureC !== null && humidityPercent !== null;
   const isLive = isOnline && !isOutdated(temperature, nowMs) && !isOutdated(humidity, nowMs);
   return (
     <Card title={isLive ? 'VPD now' : 'VPD'}>
@@ -96,7 +98,8 @@ export function VpdCard(): ReactNode {
         <VpdChart temperatureC={temperatureC} humidity={humidityPercent} isLive={isLive} />
       )}
       <Text variant="caption" color="textMuted">
-        Calculated from {temperature.label} and {humidity.label}.
+        {hasBand && 'The band is the profile’s range. '}Calculated from {temperature.label} and{' '}
+        {humidity.label}.
       </Text>
       <Divider />
       <LeafOffsetRow />

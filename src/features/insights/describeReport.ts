@@ -21,16 +21,20 @@ export function describePeriod({ range }: Report, context: ReportContext): strin
     return `up to ${describeTime(range.endMs, context)}`;
   }
   if (context.period === 'sinceVisit') {
-    return `since ${describeTime(range.startMs, context)}`;
+    return `since your last visit, ${describeTime(range.startMs, context)}`;
   }
   return context.period === 'day' ? 'in the last 24 h' : 'in the last 7 days';
 }
 
 /** Like `describePeriod`, but without the time before a profile change. */
 export function describeScoredPeriod(report: Report, context: ReportContext): string {
-  return report.scoredFromMs !== null && context.isCurrent
-    ? `since ${describeTime(report.scoredFromMs, context)}`
-    : describePeriod(report, context);
+  const { scoredFromMs, range } = report;
+  if (scoredFromMs === null) {
+    return describePeriod(report, context);
+  }
+  return context.isCurrent
+    ? `since ${describeTime(scoredFromMs, context)}`
+    : describeRanges([{ startMs: scoredFromMs, endMs: range.endMs }], context);
 }
 
 export function describeRanges(ranges: TimeRange[], context: TextContext): string {
@@ -59,20 +63,26 @@ export function describeSensorGaps(sensorGaps: SensorGaps[], context: TextContex
     readingsByText.size > MAX_NAMED_SENSOR_COUNT
       ? [`${sensorGaps.length} sensors have gaps in their readings.`]
       : [...readingsByText].map(([text, readings]) => `${nameReadings(readings)} recorded nothing ${text}.`);
-  return `${sentences.join(' ')} That time isn’t counted as in range.`;
+  return `${sentences.join(' ')} That time is left out of the report.`;
 }
 
-/** Returns what a grower needs to know to trust the verdict and its figures. */
-export function listReportNotes(report: Report, readings: Reading[], context: TextContext): string[] {
+function listProfileNotes(report: Report, readings: Reading[], context: TextContext): (string | false)[] {
   const { profileName, scoredFromMs } = report;
-  if (profileName === null) {
-    return [];
-  }
   const canCheckLight = readings.some((reading) => getDarkLimit(reading) !== null);
   return [
     `Targets and light hours come from “${profileName}”.`,
     scoredFromMs !== null &&
       `The profile changed ${describeTime(scoredFromMs, context)}, so earlier readings aren’t compared with it.`,
     !canCheckLight && 'Light leaks aren’t checked, because no sensor reports lux or PPFD.',
+  ];
+}
+
+/** Returns what a grower needs to know to trust the verdict and its figures. */
+export function listReportNotes(report: Report, readings: Reading[], context: TextContext): string[] {
+  const { profileName, faultCount } = report;
+  return [
+    ...(profileName === null ? [] : listProfileNotes(report, readings, context)),
+    faultCount > 0 &&
+      `Impossible readings left out as sensor faults: ${context.formatter.formatNumber(faultCount)}.`,
   ].filter((note) => note !== false);
 }

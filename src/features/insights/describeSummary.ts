@@ -10,12 +10,15 @@ export interface SummaryText {
   detail: string;
 }
 
+/** The summary has one line, and covers an absence only when that is over a day, so it omits the time of day. */
+function describeShortPeriod(report: Report, context: ReportContext): string {
+  return context.isCurrent && context.period === 'sinceVisit'
+    ? `since ${describeDay(report.range.startMs, context)}`
+    : describePeriod(report, context);
+}
+
 export function describeSummary(report: Report, context: ReportContext): SummaryText {
-  // The summary has one line, and its absence is over a day long, so it omits the time of day.
-  const period =
-    context.isCurrent && context.period === 'sinceVisit'
-      ? `since ${describeDay(report.range.startMs, context)}`
-      : describePeriod(report, context);
+  const period = describeShortPeriod(report, context);
   const [worstGroup, ...otherGroups] = report.groups;
   if (worstGroup) {
     return {
@@ -30,12 +33,15 @@ export function describeSummary(report: Report, context: ReportContext): Summary
     case 'allClear':
       return {
         headline: `In range ${getTotalPercent(report.scores)} %`,
-        detail: describeScoredPeriod(report, context).replace(/^in /, 'of '),
+        detail:
+          report.scoredFromMs === null
+            ? period.replace(/^in /, 'of ')
+            : describeScoredPeriod(report, context),
       };
-    case 'notScored':
-      return report.profileName === null
-        ? { headline: 'No targets', detail: 'to compare the history with' }
-        : { headline: 'Too early', detail: 'to judge the new targets' };
+    case 'noTargets':
+      return { headline: 'No targets', detail: 'to compare the history with' };
+    case 'tooEarly':
+      return { headline: 'Too early', detail: 'to judge the new targets' };
     case 'noReadings':
       return { headline: 'No readings', detail: period };
     default:

@@ -34,10 +34,11 @@ export function describeTime(timeMs: number, context: TextContext): string {
   return `${describeDay(timeMs, context)} ${context.formatter.formatTime(timeMs)}`;
 }
 
-/** Omits the minutes from 10 h on. */
+/** Omits the minutes from 10 h on. The text has no line break opportunity. */
 export function describeDuration(durationMs: number): string {
   const stepMs = durationMs < 10 * HOUR_MS ? MINUTE_MS : HOUR_MS;
-  return formatDuration((Math.max(1, Math.round(durationMs / stepMs)) * stepMs) / MINUTE_MS);
+  const minuteCount = (Math.max(1, Math.round(durationMs / stepMs)) * stepMs) / MINUTE_MS;
+  return formatDuration(minuteCount).replaceAll(' ', '\u00a0');
 }
 
 const NIGHT_END_HOUR = 6;

@@ -22,7 +22,7 @@ export function getHumidityAdvice(
   formatter: Formatter,
 ): Advice {
   const temperatureText = formatter.formatValueWithUnit({ type: 'Temperature', unit: '' }, temperatureC);
-  const airText = `${temperatureText} and ${formatter.formatValue('Humidity', humidity)} %`;
+  const airText = `${temperatureText} and ${formatter.formatValue('Humidity', humidity)}\u00a0%`;
   if (!isLive) {
     return { text: `Not live. The last readings were ${airText}.`, advisedHumidity: null };
   }
@@ -46,13 +46,13 @@ export function getHumidityAdvice(
   );
   if (position === 'inRange') {
     return {
-      text: `In range. At ${temperatureText}, keep humidity at ${min}–${max} %.`,
+      text: `VPD is in range. At ${temperatureText}, keep humidity at ${min}–${max}\u00a0%.`,
       advisedHumidity: null,
     };
   }
-  const change = `${position === 'high' ? 'raise' : 'lower'} humidity from ${formatter.formatNumber(humidity)} %`;
+  const change = `${position === 'high' ? 'raise' : 'lower'} humidity from ${formatter.formatNumber(humidity)}\u00a0%`;
   return {
-    text: `Too ${position}. At ${temperatureText}, ${change} to ${min}–${max} %.`,
+    text: `VPD is too ${position}. At ${temperatureText}, ${change} to ${min}–${max}\u00a0%.`,
     advisedHumidity: clampNumber(humidity, min, max),
   };
 }

@@ -79,7 +79,12 @@ export function createVpdChartOption(input: VpdChartInput): ChartOption {
       interval: HUMIDITY_STEP,
       position: 'right',
       splitLine,
-      axisLabel: { ...textStyle, formatter: (value: number) => `${formatter.formatNumber(value)} %` },
+      // The lowest label would touch the last temperature.
+      axisLabel: {
+        ...textStyle,
+        showMinLabel: false,
+        formatter: (value: number) => `${formatter.formatNumber(value)} %`,
+      },
     },
     series: [
       {

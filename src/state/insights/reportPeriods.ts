@@ -21,9 +21,9 @@ export function getDefaultPeriod(visit: Visit | undefined): ReportPeriod {
   return getAbsenceMs(visit) > DAY_MS ? 'sinceVisit' : 'day';
 }
 
-/** Returns `week` for an absence of more than 7 d, which is the longest report. */
-export function limitPeriod(period: ReportPeriod, visit: Visit | undefined): ReportPeriod {
-  return period === 'sinceVisit' && getAbsenceMs(visit) > WEEK_MS ? 'week' : period;
+/** Returns `week` once the previous visit is more than 7 d ago, because that is the longest report. */
+export function limitPeriod(period: ReportPeriod, visit: Visit | undefined, nowMs: number): ReportPeriod {
+  return period === 'sinceVisit' && nowMs - (visit?.previousVisitAtMs ?? nowMs) > WEEK_MS ? 'week' : period;
 }
 
 /** Returns the span to load for `period`, lead-in included. */

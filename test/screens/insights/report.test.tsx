@@ -86,7 +86,7 @@ describe('Insights report', () => {
     await renderInsights({ beforeLaunch: plantHotAfternoons });
     await selectPeriod('7 d');
 
-    await pressButton('Show all 3');
+    await pressButton('Show all 3: Too warm on 3 afternoons');
 
     expect(screen.getAllByRole('button', { name: /^(Saturday|Sunday|Monday) 14:\d\d for/ })).toHaveLength(3);
   });

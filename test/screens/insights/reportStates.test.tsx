@@ -36,6 +36,18 @@ describe('Insights states', () => {
     expect(screen.getByText('The controller recorded nothing in the last 24 h.')).toBeOnTheScreen();
   });
 
+  it('counts sensor faults in a note', async () => {
+    const points = [85, 86].map((value, index) => ({ t: `2026-05-20T0${index}:00:00Z`, value }));
+    await renderInsights({
+      beforeLaunch: ({ simulator }) =>
+        simulator.faults.setInterceptor(({ path }, respond) =>
+          path.endsWith('/temperature/history') ? Response.json(points) : respond(),
+        ),
+    });
+
+    expect(screen.getByText(/Impossible readings left out as sensor faults: 2\./)).toBeOnTheScreen();
+  });
+
   it('reports a failed day as missing, not as a power cut', async () => {
     await renderInsights({ beforeLaunch: (app) => failRequests(app, 'from=2026-05-16') });
 

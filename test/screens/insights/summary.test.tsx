@@ -40,6 +40,28 @@ describe('Insights summary', () => {
     expect(getSummaryText()).toBe('Too warm since Sunday');
   });
 
+  it.each([
+    [72, 'Since visit', /since Sunday$/],
+    [6, '24 h', /of the last 24 h$/],
+  ])('after %d h away, opens the period that it describes: %s', async (absenceHours, period, summary) => {
+    await renderDashboard({ savedController: { lastVisitAtMs: NOW_MS - absenceHours * HOUR_MS } });
+    expect(getSummaryText()).toMatch(summary);
+
+    await openInsights();
+
+    expect(screen.getByRole('tab', { name: period, selected: true })).toBeOnTheScreen();
+  });
+
+  it('gives no verdict in the first minutes after a change of profile', async () => {
+    const app = await renderDashboard();
+    app.simulator.state.profiles.forEach((profile) => (profile.active = profile.id === 'chili'));
+    await advanceTime(2 * MINUTE_MS, 5000);
+
+    await leaveApp(app, 20 * MINUTE_MS);
+
+    expect(getSummaryText()).toBe('Too early to judge the new targets');
+  });
+
   it('gives no verdict when history is missing', async () => {
     await renderDashboard({ beforeLaunch: (app) => failRequests(app, 'soil/history') });
 

@@ -31,7 +31,7 @@ describe('since the last visit', () => {
 
     await leaveApp(app, 4 * HOUR_MS);
 
-    expect(await openVisitVerdict()).toHaveTextContent(/since today 14:02/);
+    expect(await openVisitVerdict()).toHaveTextContent(/since your last visit, today 14:02/);
   });
 
   it('survives a brief trip to another app', async () => {
@@ -39,7 +39,7 @@ describe('since the last visit', () => {
 
     await leaveApp(app, 10 * MINUTE_MS);
 
-    expect(await openVisitVerdict()).toHaveTextContent(/since today 08:02/);
+    expect(await openVisitVerdict()).toHaveTextContent(/since your last visit, today 08:02/);
   });
 
   it('survives a quick relaunch', async () => {
@@ -49,7 +49,7 @@ describe('since the last visit', () => {
     await app.relaunch();
     await advanceTime(1000);
 
-    expect(await openVisitVerdict()).toHaveTextContent(/since today 08:02/);
+    expect(await openVisitVerdict()).toHaveTextContent(/since your last visit, today 08:02/);
   });
 
   it('stays the same during a long visit', async () => {
@@ -59,11 +59,20 @@ describe('since the last visit', () => {
       await leaveApp(app, 20 * MINUTE_MS);
     }
 
-    expect(await openVisitVerdict()).toHaveTextContent(/since today 08:02/);
+    expect(await openVisitVerdict()).toHaveTextContent(/since your last visit, today 08:02/);
   });
 
   it('covers at most 7 days', async () => {
     await renderDashboard({ savedController: { lastVisitAtMs: NOW_MS - 30 * DAY_MS } });
+
+    expect(await openVisitVerdict()).toHaveTextContent(/in the last 7 days/);
+  });
+
+  it('stays within 7 days as the visit goes on', async () => {
+    const lastVisitAtMs = NOW_MS - 7 * DAY_MS + 5 * MINUTE_MS;
+    const app = await renderDashboard({ savedController: { lastVisitAtMs } });
+
+    await leaveApp(app, 10 * MINUTE_MS);
 
     expect(await openVisitVerdict()).toHaveTextContent(/in the last 7 days/);
   });

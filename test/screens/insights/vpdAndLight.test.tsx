@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { MAIN_TENT } from '../../../dev/simulator/definitions';
 import { NativeChartSurface } from '../../../src/platform/native/NativeChartSurface';
@@ -27,9 +28,9 @@ async function saveLeafOffset(text: string): Promise<void> {
 
 describe('VPD chart', () => {
   it.each([
-    [25, 50, 'Too high. At 25.0 °C, raise humidity from 50 % to 63–74 %.'],
-    [25, 85, 'Too low. At 25.0 °C, lower humidity from 85 % to 63–74 %.'],
-    [25, 68, 'In range. At 25.0 °C, keep humidity at 63–74 %.'],
+    [25, 50, 'VPD is too high. At 25.0 °C, raise humidity from 50 % to 63–74 %.'],
+    [25, 85, 'VPD is too low. At 25.0 °C, lower humidity from 85 % to 63–74 %.'],
+    [25, 68, 'VPD is in range. At 25.0 °C, keep humidity at 63–74 %.'],
     [2, 50, 'At 2.0 °C, no humidity brings VPD into range. Warm the air.'],
   ])('advises on %d °C and %d percent', async (temperatureC, humidity, advice) => {
     await renderAir(temperatureC, humidity);
@@ -69,6 +70,17 @@ describe('leaf offset', () => {
 
     expect(screen.getByLabelText('Air VPD: 1.42 kPa')).toBeOnTheScreen();
     expect(screen.getByLabelText('Leaf VPD: 1.06 kPa')).toBeOnTheScreen();
+  });
+
+  it('has a keypad with a minus key', async () => {
+    await renderAir(24.9, 55);
+
+    await pressButton(/Leaf temperature offset/);
+
+    expect(screen.getByLabelText('Offset')).toHaveProp(
+      'keyboardType',
+      Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+    );
   });
 
   it('stores −3,6 °F as −2 °C', async () => {
@@ -115,6 +127,12 @@ describe('daily light integral', () => {
     await renderInsights({ definitions: [{ ...MAIN_TENT, sensors }] });
 
     expect(screen.queryByText('Daily light integral')).toBeNull();
+  });
+
+  it('does not call a failed download an empty record', async () => {
+    await renderInsights({ beforeLaunch: (app) => failRequests(app, 'light/history') });
+
+    expect(screen.getByText('The history of Canopy light didn’t load.')).toBeOnTheScreen();
   });
 
   it('loads a failed day on request', async () => {

@@ -55,8 +55,9 @@ const insightsScenes: Scene[] = [
   },
   {
     name: 'insights-events',
+    controllerOverrides: [{ lastVisitAtMs: START_MS - 3 * DAY_MS }],
     prepareSimulators: plantEventfulWeek,
-    prepareScreen: showText('4 things to look at', '7 d'),
+    prepareScreen: showText('4 things to look at'),
   },
   {
     name: 'insights-events-expanded',
@@ -64,7 +65,7 @@ const insightsScenes: Scene[] = [
     prepareSimulators: plantEventfulWeek,
     async prepareScreen({ page }) {
       await openInsights(page, '7 d');
-      await page.getByRole('button', { name: 'Show all 3' }).click();
+      await page.getByRole('button', { name: /^Show all 3/ }).click();
     },
   },
   {
