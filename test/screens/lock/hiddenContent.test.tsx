@@ -51,6 +51,8 @@ describe('on leaving the app', () => {
 
   it('sends no request between the return and the lock', async () => {
     const app = await renderUnlockedApp();
+    // The Dashboard summary downloads its history first.
+    await advanceTime(2000, 100);
     const requestCount = app.network.requestLog.length;
 
     await leaveAndReturn(app, MINUTE_MS);
