@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { getCurrentAddress } from '../../domain/controller';
 import type { Action } from '../../ui/Button';
 import { useController, useSession } from '../ControllerScope';
 import { describeFailure } from '../describeFailure';
 import { useLiveState } from '../liveHooks';
+import { useOpenPairScreen } from '../useOpenPairScreen';
 import type { HistoryQuery } from './useHistories';
 
 /** Why the history cannot be downloaded, in whole or in part. */
@@ -23,25 +22,23 @@ export interface HistoryProblem {
 
 /** Returns null while a download runs or when nothing is missing. */
 export function useHistoryProblem({ data, isFetching, refresh }: HistoryQuery): HistoryProblem | null {
-  const navigation = useNavigation();
-  const controller = useController();
+  const { name } = useController();
+  const openPairScreen = useOpenPairScreen();
   const session = useSession();
   const status = useLiveState((state) => state.status);
   if (status === 'AuthFailed') {
-    const { id, name, location } = controller;
-    const params = { address: getCurrentAddress(controller), savedController: { id, location } };
     return {
       icon: KeyRound,
       title: `${name} needs its password again`,
       cause: 'It no longer accepts this phone.',
-      action: { label: 'Enter password', onPress: () => navigation.navigate('Pair', params) },
+      action: { label: 'Enter password', onPress: openPairScreen },
       isDisconnected: true,
     };
   }
   if (status === 'Offline') {
     return {
       icon: WifiOff,
-      title: `Can’t reach ${controller.name}`,
+      title: `Can’t reach ${name}`,
       cause: 'The history loads when it’s back.',
       action: { label: 'Try again', onPress: () => void session.refresh() },
       isDisconnected: true,
