@@ -1,16 +1,9 @@
 import { createRuleState, evaluateRule } from '../../src/domain/ruleEvaluation';
-import { createTimeWindow, isWithinWindow } from '../../src/domain/timeWindow';
+import { getActiveWindow } from '../../src/domain/rules/activeHours';
+import { isWithinWindow } from '../../src/domain/timeWindow';
 import { getControllerTimeMs, readSensor, type Device } from './device';
 import { executeProfile, getIrrigationRange } from './profileExecution';
 import { findActiveProfile, formatTimestamp, type WireChannel, type WireRule } from './wireFormat';
-
-function isWithinActiveHours({ activeFrom, activeTo }: WireRule, minuteOfDay: number): boolean {
-  return (
-    activeFrom === null ||
-    activeTo === null ||
-    isWithinWindow(minuteOfDay, createTimeWindow(activeFrom, activeTo))
-  );
-}
 
 /** Evaluates every rule and returns the running ones, the last triggered last. */
 function evaluateRules(device: Device, minuteOfDay: number): WireRule[] {
@@ -26,7 +19,8 @@ function evaluateRules(device: Device, minuteOfDay: number): WireRule[] {
     device.ruleStates.set(rule.id, ruleState);
     const value = valuesBySensorId.get(sensor.id) ?? readSensor(device, sensor);
     valuesBySensorId.set(sensor.id, value);
-    if (evaluateRule(rule, ruleState, device.timeMs, value, isWithinActiveHours(rule, minuteOfDay))) {
+    const isWithinActiveHours = isWithinWindow(minuteOfDay, getActiveWindow(rule));
+    if (evaluateRule(rule, ruleState, device.timeMs, value, isWithinActiveHours)) {
       rule.lastTriggeredAt = formatTimestamp(getControllerTimeMs(device));
     }
     if (ruleState.isRunning) {

@@ -46,7 +46,7 @@ const EXHAUST_DRYING = 14;
 const CIRCULATION_DRYING = 0.5;
 
 /** Returns the channel's output from 0 to 1. */
-export function getChannelOutput(channel: WireChannel | undefined): number {
+export function getOutputFraction(channel: WireChannel | undefined): number {
   return channel?.on ? (channel.level ?? 100) / 100 : 0;
 }
 
@@ -59,9 +59,9 @@ export function advanceClimate(
   targets: ClimateTargets = ROOM_CLIMATE,
 ): Climate {
   const getOutput = (channelId: string): number =>
-    getChannelOutput(channels.find(({ id }) => id === channelId));
+    getOutputFraction(channels.find(({ id }) => id === channelId));
   const lightOutput = channels.reduce(
-    (total, channel) => total + (channel.kind === 'Light' ? getChannelOutput(channel) : 0),
+    (total, channel) => total + (channel.kind === 'Light' ? getOutputFraction(channel) : 0),
     0,
   );
   const scheduledOutput = targets.lightSchedule.reduce((total, { level }) => total + level / 100, 0);

@@ -2,7 +2,7 @@ import type { EnergyRecord } from '../../src/domain/energyRecord';
 import { getLightWindows } from '../../src/domain/lightSchedule';
 import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY, type IsoDate } from '../../src/domain/time';
 import { mergeWindows } from '../../src/domain/timeWindow';
-import { getChannelOutput } from './climate';
+import { getOutputFraction } from './climate';
 import type { ChannelDefinition, ControllerDefinition } from './definitions';
 import { getDailyIrrigationMin } from './initialHistory';
 import type { WallClock } from './wallClock';
@@ -79,7 +79,7 @@ export function recordEnergy(
     }
     record.runtimeMin += runtimeMin;
     if (record.kWh !== null) {
-      record.kWh += calculateKWh(channel, getChannelOutput(channel), runtimeMin);
+      record.kWh += calculateKWh(channel, getOutputFraction(channel), runtimeMin);
     }
   }
 }

@@ -19,7 +19,7 @@ export interface SimulatedNetwork {
 
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 
-function formatAddress({ host, port }: SocketAddress): string {
+function toAddressKey({ host, port }: SocketAddress): string {
   return `${host.toLowerCase()}:${port}`;
 }
 
@@ -69,7 +69,7 @@ export function createSimulatedNetwork(): SimulatedNetwork {
     async fetch(url, { method, headers, body, signal }): Promise<FetchResponse> {
       const request = new Request(url, { method, headers, body });
       requestLog.push(createLoggedRequest(request, body ?? ''));
-      const address = formatAddress(parseAddress(url));
+      const address = toAddressKey(parseAddress(url));
       const simulator = simulators.get(address);
       if (!simulator) {
         throw new Error(`No simulator is attached at ${address}.`);
@@ -84,10 +84,10 @@ export function createSimulatedNetwork(): SimulatedNetwork {
       return { status: response.status, body: response.body && createAbortableBody(response.body, signal) };
     },
     attach(address, simulator) {
-      simulators.set(formatAddress(address), simulator);
+      simulators.set(toAddressKey(address), simulator);
     },
     detach(address) {
-      simulators.delete(formatAddress(address));
+      simulators.delete(toAddressKey(address));
     },
     requestLog,
   };
