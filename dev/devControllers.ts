@@ -9,8 +9,11 @@ export const DEV_CONTROLLERS = [
   { definition: SEEDLING_SHELF, port: 8092 },
 ];
 
-/** Returns the discovery result for a simulator that listens on the loopback `port`. */
-export function toDiscoveredController(definition: ControllerDefinition, port: number): DiscoveredController {
+export function toDiscoveredController(
+  definition: ControllerDefinition,
+  port: number,
+  host = LOOPBACK_HOST,
+): DiscoveredController {
   const { serial, name, firmwareVersion } = definition;
-  return { serial, name, firmwareVersion, host: LOOPBACK_HOST, port };
+  return { serial, name, firmwareVersion, host, port };
 }

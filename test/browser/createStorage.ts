@@ -2,39 +2,26 @@ import { LOOPBACK_HOST } from '../../dev/devControllers';
 import { FakeDeviceSettings } from '../../dev/fakes/FakeDeviceSettings';
 import { FakeKeyValueStore } from '../../dev/fakes/FakeKeyValueStore';
 import { FakeTokenStore } from '../../dev/fakes/FakeTokenStore';
-import { openControllersStore } from '../../src/state/controllersStore';
-import { openSettingsStore } from '../../src/state/settingsStore';
-import { createSavedController } from '../support/savedController';
+import { fillStorage } from '../support/phoneStorage';
 import type { AppOptions, PhoneStorage } from './appOptions';
 import type { RunningSimulator } from './startSimulators';
 
-/** Returns the phone's storage at launch. The app's own stores write it, so it is always in the current format. */
+/** Returns the phone's storage at launch. */
 export async function createStorage(
   servers: RunningSimulator[],
   timeZone: string,
   { pairedCount = 0, controllerOverrides = [], settings, prepareStorage }: AppOptions,
 ): Promise<PhoneStorage> {
   const storage = { keyValueStore: new FakeKeyValueStore(), tokenStore: new FakeTokenStore() };
-  const pairedServers = servers.slice(0, pairedCount);
-
-  const controllers = pairedServers.map(({ simulator, port }, index) => ({
-    ...createSavedController(simulator.definition, { protocol: 'http', host: LOOPBACK_HOST, port }, timeZone),
-    ...controllerOverrides[index],
+  const pairings = servers.slice(0, pairedCount).map(({ simulator, port }, index) => ({
+    simulator,
+    address: { protocol: 'http' as const, host: LOOPBACK_HOST, port },
+    overrides: controllerOverrides[index],
   }));
-  if (controllers[0]) {
-    const activeControllerId = controllers[0].id;
-    const controllersStore = await openControllersStore(storage.keyValueStore);
-    await controllersStore.saveState(() => ({ controllers, activeControllerId }));
-  }
-  for (const { simulator } of pairedServers) {
-    await storage.tokenStore.setToken(simulator.definition.serial, simulator.issueToken());
-  }
-
-  if (settings) {
-    const settingsStore = await openSettingsStore({ ...storage, deviceSettings: new FakeDeviceSettings() });
-    await settingsStore.saveState((defaultSettings) => ({ ...defaultSettings, ...settings }));
-  }
-
+  await fillStorage(
+    { ...storage, deviceSettings: new FakeDeviceSettings() },
+    { pairings, timeZone, settings },
+  );
   await prepareStorage?.(storage);
   return storage;
 }

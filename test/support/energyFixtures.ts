@@ -1,18 +1,7 @@
-import type { Channel } from '../../src/domain/channel';
 import type { EnergyRecord } from '../../src/domain/energyRecord';
+import { createChannel } from './liveRecords';
 
-export const LIGHT: Channel = {
-  id: 'light1',
-  kind: 'Light',
-  index: 1,
-  label: 'Light 1',
-  on: true,
-  level: 40,
-  dimmable: true,
-  ratedWatts: 150,
-  mode: 'Profile',
-  overrideUntilMs: null,
-};
+export const LIGHT = createChannel({ level: 40, ratedWatts: 150 });
 
 /** The default date is the one on which `renderApp` starts. */
 export function createRecord(fields: Partial<EnergyRecord> = {}): EnergyRecord {

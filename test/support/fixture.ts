@@ -1,11 +1,11 @@
+import { toDiscoveredController } from '../../dev/devControllers';
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { MAIN_TENT, type ControllerDefinition } from '../../dev/simulator/definitions';
 import type { SimulatedNetwork } from '../../dev/simulator/network';
 import { createSimulator, type Simulator } from '../../dev/simulator/simulator';
 import type { ControllerAddress, SavedController } from '../../src/domain/controller';
-import { openControllersStore } from '../../src/state/controllersStore';
-import { openSettingsStore, type AppSettings } from '../../src/state/settingsStore';
-import { createSavedController } from './savedController';
+import type { AppSettings } from '../../src/state/settingsStore';
+import { fillStorage } from './phoneStorage';
 
 export interface FixtureOptions {
   /** One simulator each. The first is the active controller. */
@@ -42,35 +42,17 @@ export async function installFixture(
   services.deviceSettings.region = { ...services.deviceSettings.region, timeZone };
 
   const simulators = definitions.map((definition) => createSimulator({ definition, timeZone }));
-  const controllers: SavedController[] = [];
-  for (const [index, simulator] of simulators.entries()) {
-    const { definition } = simulator;
-    const { serial, name, firmwareVersion } = definition;
-    const address = getSimulatorAddress(index);
+  const pairings = simulators.map((simulator, index) => ({
+    simulator,
+    address: getSimulatorAddress(index),
+    overrides: index === 0 ? options.savedController : undefined,
+  }));
+  for (const { simulator, address } of pairings) {
     network.attach(address, simulator);
-    services.discovery.controllers.push({
-      serial,
-      name,
-      firmwareVersion,
-      host: address.host,
-      port: address.port,
-    });
-    if (isPaired) {
-      await services.tokenStore.setToken(serial, simulator.issueToken());
-      controllers.push({
-        ...createSavedController(definition, address, timeZone),
-        ...(index === 0 && options.savedController),
-      });
-    }
+    services.discovery.controllers.push(
+      toDiscoveredController(simulator.definition, address.port, address.host),
+    );
   }
-
-  if (isPaired) {
-    const controllersStore = await openControllersStore(services.keyValueStore);
-    await controllersStore.saveState(() => ({ controllers, activeControllerId: controllers[0]?.id ?? null }));
-  }
-  if (options.settings) {
-    const settingsStore = await openSettingsStore(services);
-    await settingsStore.saveState((settings) => ({ ...settings, ...options.settings }));
-  }
+  await fillStorage(services, { pairings: isPaired ? pairings : [], timeZone, settings: options.settings });
   return simulators as [Simulator, ...Simulator[]];
 }

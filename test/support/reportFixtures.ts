@@ -6,6 +6,7 @@ import type { Reading } from '../../src/domain/reading';
 import type { SensorType } from '../../src/domain/sensor';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { parseTimeOfDay } from '../../src/domain/timeWindow';
+import { createSensor } from './liveRecords';
 import { createSeries } from './series';
 
 /** The first day of the epoch, in UTC. */
@@ -65,13 +66,7 @@ export function recordDay(
   }).flat();
   return {
     reading: {
-      id: type,
-      type,
-      label: type,
-      unit: type === 'Light' ? 'µmol/m²/s' : '',
-      reportsFahrenheit: false,
-      value: null,
-      updatedAtMs: null,
+      ...createSensor(type, null, { unit: type === 'Light' ? 'µmol/m²/s' : '', updatedAtMs: null }),
       hasTarget: true,
       calculatedFrom: null,
       ...changes,
