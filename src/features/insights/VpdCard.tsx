@@ -98,7 +98,7 @@ export function VpdCard(): ReactNode {
         <VpdChart temperatureC={temperatureC} humidity={humidityPercent} isLive={isLive} />
       )}
       <Text variant="caption" color="textMuted">
-        {hasBand && 'The band is the profile’s range. '}Calculated from {temperature.label} and{' '}
+        {hasBand && 'The band is the profile’s range. '}VPD is calculated from {temperature.label} and{' '}
         {humidity.label}.
       </Text>
       <Divider />
