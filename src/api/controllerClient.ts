@@ -42,6 +42,8 @@ export interface ControllerClient {
   rules: RecordCollection<Rule, RuleDraft>;
   /** Rejects the writes that have not been sent yet. */
   cancelWaitingWrites(): void;
+  /** Holds back the reads that have not been sent yet. */
+  setReadsPaused(isPaused: boolean): void;
   /** Aborts every request, and rejects later ones. */
   close(): void;
 }

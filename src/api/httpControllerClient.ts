@@ -1,7 +1,7 @@
 import type { ChannelCommand } from '../domain/channel';
+import { clampVpd } from '../domain/vpd';
 import type { ControllerClient } from './controllerClient';
 import { ControllerClock } from './controllerClock';
-import { isBoundedNumber } from './limits';
 import { parseChannels, parseCommandResponse } from './parseChannels';
 import { parseEnergy } from './parseEnergy';
 import { parseHistory } from './parseHistory';
@@ -45,7 +45,7 @@ export function createHttpControllerClient(
       return parseCommandResponse(body, channelId, getContext());
     },
 
-    async getHistory({ id, reportsFahrenheit }, range, options) {
+    async getHistory({ id, type, reportsFahrenheit }, range, options) {
       const clockOffsetMs = clock.offsetMs;
       const query = new URLSearchParams({
         from: new Date(range.startMs - clockOffsetMs).toISOString(),
@@ -56,16 +56,12 @@ export function createHttpControllerClient(
       if (!series) {
         throw new RequestError({ kind: 'unexpectedResponse' });
       }
-      return series;
+      return type === 'VPD' ? { ...series, values: series.values.map(clampVpd) } : series;
     },
 
     async getEnergy(range, options) {
       const query = new URLSearchParams({ from: range.firstDate, to: range.lastDate });
-      const records = parseEnergy(await transport.sendRead(`energy?${query}`, options), range);
-      if (!records.every(({ kWh, runtimeMin }) => isBoundedNumber(kWh ?? 0) && isBoundedNumber(runtimeMin))) {
-        throw new RequestError({ kind: 'unexpectedResponse' });
-      }
-      return records;
+      return parseEnergy(await transport.sendRead(`energy?${query}`, options), range);
     },
 
     profiles: createRecordCollection(transport, {
@@ -85,6 +81,7 @@ export function createHttpControllerClient(
     }),
 
     cancelWaitingWrites: () => transport.cancelWaitingWrites(),
+    setReadsPaused: (isPaused) => transport.setReadsPaused(isPaused),
     close: () => transport.close(),
   };
 }

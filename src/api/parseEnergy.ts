@@ -1,19 +1,16 @@
 import type { DateRange, EnergyRecord } from '../domain/energyRecord';
+import { isBoundedNumber } from './limits';
 import { RequestError } from './requestError';
 
 const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
-function isFiniteNumber(value: unknown): value is number {
-  return Number.isFinite(value);
-}
-
 // A type guard instead of yup, which is slow on Hermes: a month has hundreds of records.
 function parseEnergyRecord(item: unknown): EnergyRecord {
   const { channelId, date, kWh, runtimeMin }: Partial<Record<keyof EnergyRecord, unknown>> = item ?? {};
-  const meteredKWh = isFiniteNumber(kWh) ? kWh : null;
+  const meteredKWh = isBoundedNumber(kWh) ? kWh : null;
   const hasChannelId = typeof channelId === 'string' && channelId !== '';
   const hasDate = typeof date === 'string' && ISO_DATE_PATTERN.test(date);
-  const hasAmounts = isFiniteNumber(runtimeMin) && runtimeMin >= 0 && (meteredKWh ?? 0) >= 0;
+  const hasAmounts = isBoundedNumber(runtimeMin) && runtimeMin >= 0 && (meteredKWh ?? 0) >= 0;
   if (!hasChannelId || !hasDate || !hasAmounts) {
     throw new RequestError({ kind: 'unexpectedResponse' });
   }

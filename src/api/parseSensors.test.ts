@@ -46,6 +46,10 @@ describe('parseSensors', () => {
     expect(parseSensor({ type: 'Temperature', unit, value: 77 })).toMatchObject({ unit: '°C', value: 25 });
   });
 
+  it('maps a negative VPD to 0', () => {
+    expect(parseSensor({ type: 'VPD', value: -0.04 })?.value).toBe(0);
+  });
+
   it('refuses duplicate ids', () => {
     expect(() => parseSensors([SENSOR, SENSOR], 'GC:1')).toThrow('unexpectedResponse');
   });

@@ -1,8 +1,9 @@
 import * as yup from 'yup';
 
 import { roundTo } from '../domain/number';
-import { SENSOR_TYPES, type Sensor } from '../domain/sensor';
+import { SENSOR_TYPES, type Sensor, type SensorType } from '../domain/sensor';
 import { convertToCelsius } from '../domain/temperature';
+import { clampVpd } from '../domain/vpd';
 import {
   createEnumField,
   lenientNumber,
@@ -23,6 +24,13 @@ const sensorSchema = yup.object({
   updatedAt: lenientTimestamp,
 });
 
+function normalizeValue(value: number, type: SensorType, reportsFahrenheit: boolean): number {
+  if (reportsFahrenheit) {
+    return roundTo(convertToCelsius(value, 'F'), 2);
+  }
+  return type === 'VPD' ? clampVpd(value) : value;
+}
+
 /** `updatedAtMs` of the result is still on the controller's clock. */
 export function parseSensors(body: unknown, serial: string): Sensor[] {
   return parseRecords(sensorSchema, body, serial).map(({ id, type, label, unit, value, updatedAt }) => {
@@ -33,7 +41,7 @@ export function parseSensors(body: unknown, serial: string): Sensor[] {
       label: label.trim() || id,
       unit: type === 'Temperature' ? '°C' : unit,
       reportsFahrenheit,
-      value: reportsFahrenheit && value !== null ? roundTo(convertToCelsius(value, 'F'), 2) : value,
+      value: value === null ? null : normalizeValue(value, type, reportsFahrenheit),
       updatedAtMs: updatedAt,
     };
   });

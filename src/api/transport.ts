@@ -64,8 +64,18 @@ export class Transport {
     this.writeGeneration += 1;
   }
 
+  setReadsPaused(isPaused: boolean): void {
+    if (isPaused) {
+      this.readQueue.pause();
+    } else {
+      this.readQueue.start();
+    }
+  }
+
   close(): void {
     this.lifetime.abort();
+    // Lets the waiting reads reject.
+    this.readQueue.start();
   }
 
   /** Cancels the waiting writes when `task` loses the connection, so that none fires late. */

@@ -101,7 +101,9 @@ export class ControllerSession {
 
   private updatePolling(): void {
     const isAuthorized = this.liveStore.getState().status !== 'AuthFailed';
-    if (!isAuthorized || !isAppActive(this.activityStore.getState())) {
+    const isActive = isAppActive(this.activityStore.getState());
+    this.client.setReadsPaused(!isActive);
+    if (!isAuthorized || !isActive) {
       this.stopRequests();
     } else if (this.viewerCount > 0) {
       this.poller.start();
