@@ -107,7 +107,11 @@ export class RecordWriter<Draft extends NamedDraft, Item extends StoredRecord<Dr
   }
 
   private async sendUpdate(currentItem: Item, draft: Draft): Promise<WriteResult> {
-    if (this.matchesDraft(currentItem, draft)) {
+    // An unconfirmed save may still arrive, so after one even an unchanged draft is sent.
+    if (
+      this.matchesDraft(currentItem, draft) &&
+      this.unconfirmedDrafts.every((other) => isEqual(other, draft))
+    ) {
       return { outcome: 'confirmed' };
     }
     const { id } = currentItem;
