@@ -69,7 +69,9 @@ export class HistoryDayCache {
       structuralSharing: false,
     });
     // `fetchQuery` joins a download that is already in flight, which may be for a shorter range.
-    return day.range.startMs <= request.range.startMs ? day : this.loadDay(request, isBackground);
+    const coversRequest =
+      day.range.startMs <= request.range.startMs && day.range.endMs >= request.range.endMs;
+    return coversRequest ? day : this.loadDay(request, isBackground);
   }
 
   /** Evicts the least recently downloaded days, of any controller, that exceed the memory limit. */
