@@ -33,7 +33,7 @@ export function AuthenticationPrompt({
         </Text>
         <SystemButton label="Succeed" onPress={() => authenticator.resolvePrompt('success')} />
         <SystemButton label="Fail" onPress={() => authenticator.resolvePrompt('failure')} />
-        <SystemButton label="Cancel" onPress={() => authenticator.resolvePrompt('interrupted')} />
+        <SystemButton label="Cancel" onPress={() => authenticator.resolvePrompt('failure')} />
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import { useAppRuntime } from './AppRuntimeContext';
 import { useSession } from './ControllerScope';
 
 /** Returns a function that sends a command to `channel`, with haptic feedback and a toast when it is not confirmed. */
-export function useChannelCommand({ id, label }: Channel): (command: ChannelCommand) => void {
+export function useChannelCommand({ id }: Channel): (command: ChannelCommand) => void {
   const { haptics } = usePlatformServices();
   const { showToast } = useAppRuntime();
   const { commands } = useSession();
@@ -16,7 +16,8 @@ export function useChannelCommand({ id, label }: Channel): (command: ChannelComm
       haptics.playFeedback('success');
     } else if (outcome !== 'ignored') {
       haptics.playFeedback('error');
-      showToast(`${outcome === 'failed' ? 'Not changed' : 'Not confirmed'}: ${label}`, 'error');
+      // The toast names no channel, because on Android it can outlast the lock.
+      showToast(outcome === 'failed' ? 'Not changed' : 'Change not confirmed', 'error');
     }
   }
 

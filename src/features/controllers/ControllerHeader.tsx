@@ -7,19 +7,34 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useController } from '../../state/ControllerScope';
 import { useAddressSearch } from '../../state/discovery/useAddressSearch';
+import { useLiveState } from '../../state/liveHooks';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
-import { ConnectionBadge } from './ConnectionBadge';
+import { CONNECTION_BADGES, ConnectionBadge } from './ConnectionBadge';
 import { SwitcherSheet } from './SwitcherSheet';
 
 const MIN_INLINE_BADGE_WIDTH = 340;
 /** A longer name is set in smaller type. */
 const MAX_TITLE_LENGTH = 15;
+
+/** Tells a screen reader when the data stops or starts being live. The notices announce the other statuses. */
+function AnnouncedBadge(): ReactElement {
+  const status = useLiveState((state) => state.status);
+  useAnnouncement(
+    status === 'Online' || status === 'Stale' ? `Connection: ${CONNECTION_BADGES[status].label}` : undefined,
+  );
+  return (
+    <View aria-live="polite" collapsable={false}>
+      <ConnectionBadge />
+    </View>
+  );
+}
 
 export function ControllerHeader(): ReactElement {
   const navigation = useNavigation();
@@ -48,12 +63,12 @@ export function ControllerHeader(): ReactElement {
           </Text>
           <Icon icon={ChevronDown} color="textMuted" />
         </Touchable>
-        {!isNarrow && <ConnectionBadge />}
+        {!isNarrow && <AnnouncedBadge />}
         <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
       </Row>
       {isNarrow && (
         <Row style={styles.badgeRow}>
-          <ConnectionBadge />
+          <AnnouncedBadge />
         </Row>
       )}
       {isSwitcherOpen && <SwitcherSheet onClose={() => setIsSwitcherOpen(false)} />}

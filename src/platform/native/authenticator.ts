@@ -9,8 +9,6 @@ import type { AuthenticationResult, Authenticator } from '../authenticator';
 
 // Any other error is a failure. Android also reports a prompt that the system dismissed as `user_cancel`.
 const RESULTS_BY_ERROR: Partial<Record<LocalAuthenticationError, AuthenticationResult>> = {
-  app_cancel: 'interrupted',
-  system_cancel: 'interrupted',
   lockout: 'passcodeRequired',
   not_available: 'passcodeRequired',
   not_enrolled: 'passcodeRequired',

@@ -102,7 +102,7 @@ it('locks when the user leaves for longer than the timeout with the prompt open'
   await advanceTime(MINUTE_MS, MINUTE_MS);
 
   await app.enterForeground();
-  await resolvePrompt(app, 'interrupted');
+  await resolvePrompt(app, 'failure');
 
   expect(queryLockScreen()).toBeOnTheScreen();
 });

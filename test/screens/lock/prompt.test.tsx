@@ -21,7 +21,7 @@ function getPasscodeFlags({ services }: TestApp): boolean[] {
 async function failThreePrompts(app: TestApp): Promise<void> {
   await answerPrompt(app, 'failure');
   await pressButton('Try again');
-  await answerPrompt(app, 'interrupted');
+  await answerPrompt(app, 'failure');
   await pressButton('Try again');
   await answerPrompt(app, 'failure');
 }
