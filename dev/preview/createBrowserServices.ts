@@ -18,8 +18,8 @@ const browserToaster: Toaster = {
   showToast: (title, kind) => toast({ title, preset: kind === 'success' ? 'done' : 'error' }),
 };
 
-/** A browser does not report a currency. */
-function getBrowserRegion(): Omit<Region, 'currency'> {
+/** A browser does not report a currency or a temperature unit. */
+function getBrowserRegion(): Omit<Region, 'currency' | 'temperatureUnit'> {
   const { locale, timeZone, hour12 } = new Intl.DateTimeFormat(navigator.language, {
     hour: 'numeric',
   }).resolvedOptions();

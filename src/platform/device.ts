@@ -1,3 +1,5 @@
+import type { TemperatureUnit } from '../domain/temperature';
+
 export interface Toaster {
   /** `title` must fit one line. Details belong on the screen. */
   showToast(title: string, kind: 'success' | 'error'): void;
@@ -32,6 +34,7 @@ export interface Region {
   uses24HourClock: boolean;
   /** An ISO 4217 code. */
   currency: string;
+  temperatureUnit: TemperatureUnit;
 }
 
 export interface DeviceSettings {

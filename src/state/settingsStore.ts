@@ -27,13 +27,14 @@ export function openSettingsStore({
   keyValueStore,
   deviceSettings,
 }: Pick<PlatformServices, 'keyValueStore' | 'deviceSettings'>): Promise<PersistedStore<AppSettings>> {
+  const { temperatureUnit, currency } = deviceSettings.getRegion();
   return openPersistedStore<AppSettings>(keyValueStore, {
     key: 'settings',
     schema: settingsSchema,
     defaultState: {
-      temperatureUnit: 'C',
+      temperatureUnit,
       energyPrice: null,
-      currency: deviceSettings.getRegion().currency,
+      currency,
       defaultOverrideMin: OVERRIDE_MINUTES.default,
     },
   });

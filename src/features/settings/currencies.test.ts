@@ -1,21 +1,21 @@
-import { findCurrencies } from './currencies';
+import { findCurrencyCodes, getCurrencyName } from './currencies';
 
-function findCodes(query: string, firstCodes: string[] = []): string[] {
-  return findCurrencies(query, firstCodes).map(({ code }) => code);
-}
-
-describe('findCurrencies', () => {
+describe('findCurrencyCodes', () => {
   it('lists firstCodes first, once each', () => {
-    const codes = findCodes('', ['SEK', 'SEK']);
-
-    expect(codes.lastIndexOf('SEK')).toBe(0);
+    expect(findCurrencyCodes('', ['SEK', 'SEK']).lastIndexOf('SEK')).toBe(0);
   });
 
   it('includes a first code that has no name', () => {
-    expect(findCurrencies('xts', ['XTS'])).toEqual([{ code: 'XTS', name: 'XTS' }]);
+    expect(findCurrencyCodes('xts', ['XTS'])).toEqual(['XTS']);
   });
 
   it('ignores letter case, accents and surrounding spaces', () => {
-    expect(findCodes(' CORDOBA ')).toEqual(['NIO']);
+    expect(findCurrencyCodes(' CORDOBA ', [])).toEqual(['NIO']);
+  });
+});
+
+describe('getCurrencyName', () => {
+  it('returns the code of a currency that has no name', () => {
+    expect(getCurrencyName('XTS')).toBe('XTS');
   });
 });

@@ -1,11 +1,6 @@
 // English names from Unicode CLDR, sorted by name. Hermes has no `Intl.DisplayNames`.
 import currencyNames from './currencyNames.json';
 
-export interface Currency {
-  code: string;
-  name: string;
-}
-
 const NAMES_BY_CODE: Record<string, string> = currencyNames;
 const COMMON_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'CHF'];
 
@@ -17,10 +12,14 @@ function normalizeText(text: string): string {
     .toLowerCase();
 }
 
-/** Returns the currencies whose code or name contains `query`: `firstCodes`, the common ones, then the rest. */
-export function findCurrencies(query: string, firstCodes: string[]): Currency[] {
+export function getCurrencyName(code: string): string {
+  return NAMES_BY_CODE[code] ?? code;
+}
+
+/** Returns each code that contains `query`, or whose name does: `firstCodes`, the common ones, then the rest. */
+export function findCurrencyCodes(query: string, firstCodes: string[]): string[] {
   const normalizedQuery = normalizeText(query);
-  return [...new Set([...firstCodes, ...COMMON_CODES, ...Object.keys(NAMES_BY_CODE)])]
-    .map((code) => ({ code, name: NAMES_BY_CODE[code] ?? code }))
-    .filter(({ code, name }) => normalizeText(`${code} ${name}`).includes(normalizedQuery));
+  return [...new Set([...firstCodes, ...COMMON_CODES, ...Object.keys(NAMES_BY_CODE)])].filter((code) =>
+    normalizeText(`${code} ${getCurrencyName(code)}`).includes(normalizedQuery),
+  );
 }

@@ -15,6 +15,7 @@ function getRegion({ locale = {}, calendar = {} }) {
       languageScriptCode: null,
       regionCode: 'DE',
       currencyCode: 'EUR',
+      temperatureUnit: 'celsius',
       ...locale,
     },
   ]);
@@ -30,6 +31,7 @@ it("reports the phone's region", () => {
     timeZone: 'Europe/Berlin',
     uses24HourClock: true,
     currency: 'EUR',
+    temperatureUnit: 'C',
   });
 });
 
@@ -47,6 +49,13 @@ it.each([
 
 it('uses US dollars when the region has no currency', () => {
   expect(getRegion({ locale: { currencyCode: null } }).currency).toBe('USD');
+});
+
+it.each([
+  ['fahrenheit', 'F'],
+  [null, 'C'],
+])('maps the temperature unit %s to %s', (temperatureUnit, expectedUnit) => {
+  expect(getRegion({ locale: { temperatureUnit } }).temperatureUnit).toBe(expectedUnit);
 });
 
 it.each([null, 'GMT+05:30'])("replaces the time zone %s with Intl's", (timeZone) => {

@@ -30,6 +30,7 @@ export const deviceSettings: DeviceSettings = {
       timeZone: resolveTimeZone(calendar.timeZone),
       uses24HourClock: calendar.uses24hourClock ?? false,
       currency: locale.currencyCode ?? DEFAULT_CURRENCY,
+      temperatureUnit: locale.temperatureUnit === 'fahrenheit' ? 'F' : 'C',
     };
   },
 

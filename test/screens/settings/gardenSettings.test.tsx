@@ -4,6 +4,16 @@ import { enterText, pressButton, pressElement } from '../../support/userActions'
 import { renderSettings } from './renderSettings';
 
 describe('temperature unit', () => {
+  it("defaults to the unit of the phone's region", async () => {
+    await renderSettings({
+      beforeLaunch: ({ services }) => {
+        services.deviceSettings.region.temperatureUnit = 'F';
+      },
+    });
+
+    expect(screen.getByRole('tab', { name: '°F' })).toBeSelected();
+  });
+
   it('changes the Dashboard tile to °F', async () => {
     await renderSettings({
       beforeLaunch: ({ simulator }) => simulator.faults.forceSensorValue('temperature', 25),
