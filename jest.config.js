@@ -35,6 +35,9 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  // A worker retains the modules of each screen test file, so it is restarted before its heap fills up.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),
