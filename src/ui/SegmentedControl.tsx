@@ -6,6 +6,7 @@ import { useControlFill } from './surface';
 import { Tab } from './Tab';
 import { Text } from './Text';
 import { radius, spacing, useTheme } from './theme';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface SegmentedControlProps<Value> {
   label?: string;
@@ -22,6 +23,8 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = useControlFill();
+  // Equal widths would break the longest label inside a word.
+  const flexBasis = useIsNarrowLayout() ? 'auto' : 0;
   return (
     <Stack role="tablist" aria-label={label} style={[styles.track, { backgroundColor }]}>
       {options.map((option, index) => {
@@ -34,7 +37,7 @@ export function SegmentedControl<Value>({
             tabCount={options.length}
             isSelected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, { flexBasis }]}
           >
             <View style={[styles.pill, { backgroundColor: isSelected ? colors.text : backgroundColor }]}>
               <Text
@@ -55,6 +58,6 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.pill },
-  segment: { flex: 1, padding: spacing.xs },
+  segment: { flexGrow: 1, flexShrink: 1, padding: spacing.xs },
   pill: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radius.pill },
 });

@@ -5,6 +5,7 @@ import { CHANNEL_KINDS, type ChannelKind } from '../../domain/channel';
 import { useSession } from '../../state/ControllerScope';
 import { useLiveState } from '../../state/liveHooks';
 import { EmptyState } from '../../ui/EmptyState';
+import { OfflineState } from '../../ui/OfflineState';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Skeleton } from '../../ui/Skeleton';
@@ -18,13 +19,13 @@ function ChannelSections(): ReactNode {
   const hasData = useLiveState(({ lastSeenAtMs }) => lastSeenAtMs !== null);
   const isConnecting = useLiveState(({ status }) => status === 'Connecting');
 
+  if (!hasData && isConnecting) {
+    return [0, 1, 2].map((index) => (
+      <Skeleton key={index} height={128} label={index === 0 ? 'Loading channels' : undefined} />
+    ));
+  }
   if (!hasData) {
-    return (
-      isConnecting &&
-      [0, 1, 2].map((index) => (
-        <Skeleton key={index} height={128} label={index === 0 ? 'Loading channels' : undefined} />
-      ))
-    );
+    return <OfflineState pluralNoun="channels" />;
   }
   if (channels.length === 0) {
     return (

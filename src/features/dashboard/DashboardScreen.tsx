@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSession } from '../../state/ControllerScope';
 import { useLiveState } from '../../state/liveHooks';
 import { getProfilesQuery } from '../../state/queries/profiles';
+import { OfflineState } from '../../ui/OfflineState';
 import { Screen } from '../../ui/Screen';
 import { ChannelNotices } from './ChannelNotices';
 import { ClockNotice } from './ClockNotice';
@@ -36,7 +37,7 @@ export function DashboardScreen({ notice, summary }: DashboardScreenProps): Reac
       {hasData && summary}
       <ChannelNotices />
       {hasData && <SensorGrid />}
-      {!hasData && isConnecting && <SensorGridSkeleton />}
+      {!hasData && (isConnecting ? <SensorGridSkeleton /> : <OfflineState pluralNoun="readings" />)}
     </Screen>
   );
 }

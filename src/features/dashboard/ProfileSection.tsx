@@ -41,7 +41,7 @@ export function ProfileSection(): ReactNode {
     return (
       <Notice
         tone="warning"
-        title="Can’t load the profile"
+        title="Couldn’t load the profile"
         message={describeFailure(getRequestFailure(error))}
         actions={[{ label: 'Try again', onPress: () => void refetch() }]}
       />

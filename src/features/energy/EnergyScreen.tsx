@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { MAX_PERIOD_DAY_COUNT } from '../../domain/energy/period';
 import { describeFailure } from '../../state/describeFailure';
 import { EmptyState } from '../../ui/EmptyState';
+import { OfflineState } from '../../ui/OfflineState';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Skeleton } from '../../ui/Skeleton';
@@ -27,14 +27,7 @@ function EnergyContent({ state, onRefresh }: { state: EnergyState; onRefresh: ()
         </>
       );
     case 'offline':
-      return (
-        <EmptyState
-          icon={ZapOff}
-          color="textMuted"
-          title="No saved figures yet"
-          message="They load once the controller is back."
-        />
-      );
+      return <OfflineState pluralNoun="figures" />;
     case 'error':
       return (
         <EmptyState

@@ -9,6 +9,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { formatLightHours, formatTargets } from './profileText';
+import { roundTemperatures } from './roundTemperatures';
 import { useProfileNavigation } from './useProfileNavigation';
 
 export function TemplateSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -20,7 +21,7 @@ export function TemplateSheet({ onClose }: { onClose: () => void }): ReactElemen
         These are common starting points. Adjust them to your plants before you save.
       </Text>
       {PHASES.map((phase) => {
-        const template = PROFILE_TEMPLATES[phase];
+        const template = roundTemperatures(PROFILE_TEMPLATES[phase], formatter.options.temperatureUnit);
         const { temperature, humidity } = formatTargets(template, formatter);
         const facts = [formatLightHours(template.lightSchedule), temperature, humidity];
         return (

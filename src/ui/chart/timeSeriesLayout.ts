@@ -50,6 +50,12 @@ export function formatAxisValue(
   return `${formatter.formatNumber(displayValue, 2, 0)}${quantity.type === 'Temperature' ? '°' : ''}`;
 }
 
+export function formatThreshold({ quantity, threshold }: TimeSeriesData, formatter: Formatter): string {
+  return threshold === undefined
+    ? ''
+    : `${formatter.formatTarget(quantity.type, threshold)} ${formatter.formatUnit(quantity)}`;
+}
+
 function calculateValueAxis(data: TimeSeriesData, formatter: Formatter): ValueRange {
   const { quantity, points, targetPeriods = [], threshold } = data;
   const values = [
@@ -78,7 +84,8 @@ export function createTimeSeriesLayout(data: TimeSeriesData, options: LayoutOpti
       estimateTextWidth(`${formatter.formatNumber(value, decimalCount)}°`, fontSize),
     ),
   );
-  const right = hasAxes ? AXIS_LABEL_MARGIN + labelWidth : PLOT_INSET;
+  const thresholdWidth = Math.min(estimateTextWidth(formatThreshold(data, formatter), fontSize), width / 2);
+  const right = Math.max(hasAxes ? AXIS_LABEL_MARGIN + labelWidth : 0, PLOT_INSET + thresholdWidth);
   const bottom = hasAxes ? AXIS_LABEL_MARGIN + fontSize * 1.3 : 0;
   return { plot: { width: width - right, height: height - bottom }, valueAxis, hasAxes };
 }

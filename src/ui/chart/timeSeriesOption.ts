@@ -10,6 +10,7 @@ import {
   AXIS_LABEL_MARGIN,
   estimateTextWidth,
   formatAxisValue,
+  formatThreshold,
   type TimeSeriesData,
   type TimeSeriesLayout,
 } from './timeSeriesLayout';
@@ -69,11 +70,10 @@ function createThresholdLine({ data, textStyle, formatter }: OptionContext): Mar
   if (threshold === undefined) {
     return { data: [] };
   }
-  const label = `${formatter.formatTarget(quantity.type, threshold)} ${formatter.formatUnit(quantity)}`;
   return {
     symbol: 'none',
     lineStyle: { color: textStyle.color, type: [4, 4], width: 1 },
-    label: { ...textStyle, position: 'insideStartTop', formatter: () => label },
+    label: { ...textStyle, position: 'end', formatter: () => formatThreshold(data, formatter) },
     data: [{ yAxis: formatter.toDisplayValue(quantity.type, threshold) }],
   };
 }

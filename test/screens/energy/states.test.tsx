@@ -45,7 +45,7 @@ describe('first download', () => {
 
     await advanceTime(15_000);
 
-    expect(screen.getByText('No saved figures yet')).toBeOnTheScreen();
+    expect(screen.getByText('No figures to show')).toBeOnTheScreen();
   });
 });
 

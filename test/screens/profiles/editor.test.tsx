@@ -19,6 +19,16 @@ describe('Profile editor', () => {
     expect(getWrites(simulator)).toEqual([]);
   });
 
+  it('fills in whole degrees from a template in °F', async () => {
+    await openProfileList({ settings: { temperatureUnit: 'F' } });
+
+    await pressButton('New profile');
+    await pressButton(/^Seedling/);
+
+    expect(screen.getByLabelText('Day temperature')).toHaveDisplayValue('73');
+    expect(screen.getByLabelText('Night temperature')).toHaveDisplayValue('70');
+  });
+
   it('adds a saved template to the list', async () => {
     await openProfileList();
 
@@ -60,7 +70,7 @@ describe('Profile editor', () => {
     const { simulator } = await openProfileList();
     await pressButton('Edit Basil 18/6');
 
-    await enterText('Lights intensity', '35');
+    await enterText('Light intensity', '35');
     await pressButton('Save');
 
     expect(simulator.state.channels[0]).toMatchObject({ on: true, level: 35 });
@@ -97,7 +107,7 @@ describe('Projected energy', () => {
   it('prices four 60 W lights at 50 % for 12 h', async () => {
     await openChiliEditor({ settings: { energyPrice: 0.3 } });
 
-    await enterText('Lights intensity', '50');
+    await enterText('Light intensity', '50');
 
     expect(screen.getByLabelText('Energy per day: 1.44 kWh')).toBeOnTheScreen();
     expect(screen.getByLabelText('Cost per day: €0.43')).toBeOnTheScreen();

@@ -45,7 +45,7 @@ describe('Light schedule', () => {
 
   it('starts each light from the shared schedule', async () => {
     const { simulator } = await openChiliEditor();
-    await enterText('Lights intensity', '60');
+    await enterText('Light intensity', '60');
 
     await toggleSameForAllLights();
     await enterText('Light 3 intensity', '20');
@@ -101,6 +101,6 @@ describe('Light schedule', () => {
 
     await toggleSameForAllLights();
 
-    expect(screen.getByLabelText('Lights intensity')).toHaveDisplayValue('100');
+    expect(screen.getByLabelText('Light intensity')).toHaveDisplayValue('100');
   });
 });

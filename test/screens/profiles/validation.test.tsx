@@ -13,7 +13,7 @@ async function saveTexts(texts: Record<string, string>): Promise<void> {
 
 const LIMITS = [
   // Label, just below the minimum, just above the maximum, error.
-  ['Lights intensity', '-1', '101', 'Enter 0 to 100 %.'],
+  ['Light intensity', '-1', '101', 'Enter 0 to 100 %.'],
   ['Day temperature', '4.99', '40.01', 'Enter 5 to 40 °C.'],
   ['Night temperature', '4.99', '40.01', 'Enter 5 to 40 °C.'],
   ['Day humidity', '-0.1', '100.1', 'Enter 0 to 100 %.'],
@@ -42,7 +42,7 @@ describe('Profile limits', () => {
     const { simulator } = await openChiliEditor();
 
     await saveTexts({
-      'Lights intensity': '0',
+      'Light intensity': '0',
       'Day temperature': '5',
       'Night temperature': '5',
       'Day humidity': '0',
@@ -62,7 +62,7 @@ describe('Profile limits', () => {
     const { simulator } = await openChiliEditor();
 
     await saveTexts({
-      'Lights intensity': '100',
+      'Light intensity': '100',
       'Day temperature': '40',
       'Night temperature': '40',
       'Day humidity': '100',

@@ -97,6 +97,15 @@ const controlScenes: Scene[] = [
     },
   },
   {
+    name: 'control-offline-no-cache',
+    pairedCount: 1,
+    prepareSimulators: ({ simulator }) => simulator.faults.powerOff(),
+    async prepareScreen({ page }) {
+      await page.getByRole('tab', { name: 'Control' }).click();
+      await page.getByText('No channels to show').waitFor();
+    },
+  },
+  {
     name: 'control-loading',
     prepareSimulators: ({ simulator }) => simulator.faults.setHang(true),
     prepareScreen: ({ page }) => page.getByRole('tab', { name: 'Control' }).click(),

@@ -89,6 +89,12 @@ const dashboardScenes: Scene[] = [
   { name: 'dashboard-stale', prepareScreen: (app) => cutPower(app, 30_000) },
   { name: 'dashboard-offline', prepareScreen: (app) => cutPower(app, 45_000) },
   {
+    name: 'dashboard-offline-no-cache',
+    pairedCount: 1,
+    prepareSimulators: ({ simulator }) => simulator.faults.powerOff(),
+    prepareScreen: ({ page }) => page.getByText('No readings to show').waitFor(),
+  },
+  {
     name: 'dashboard-pair-again',
     async prepareScreen(app) {
       await waitForLiveData(app);

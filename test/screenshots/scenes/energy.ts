@@ -135,7 +135,7 @@ export const scenes: Scene[] = [
     async prepareScreen({ page, advanceTime }) {
       await page.getByRole('tab', { name: 'Energy' }).click();
       await advanceTime(MINUTE_MS / 3);
-      await page.getByText('No saved figures yet').waitFor();
+      await page.getByText('No figures to show').waitFor();
     },
   },
 ];

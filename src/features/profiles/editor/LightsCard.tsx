@@ -52,7 +52,7 @@ function TimingFields({ control, name, label }: TimingFieldsProps): ReactElement
       <FormNumberField
         control={control}
         name={`${name}.level`}
-        label={`${label} intensity`}
+        label={name === 'allLights' ? 'Light intensity' : `${label} intensity`}
         unit="%"
         isInteger
       />

@@ -37,7 +37,7 @@ export const BacktestHistory = memo(function BacktestHistory({
 
   if (history?.values.length) {
     if (!hasAllNumbers(rule)) {
-      return <BacktestMessage title="Try it on past readings" message="Complete the numbers above first." />;
+      return <BacktestMessage title="Nothing to replay yet" message="Complete the numbers above first." />;
     }
     return (
       <>
