@@ -1,7 +1,7 @@
 import { Info, type Zone } from 'luxon';
 
-import { mergeRanges } from './history/timeRanges';
 import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY, type TimeRange } from './time';
+import { mergeRanges } from './timeRanges';
 
 /** A wall-clock time as `HH:mm` in the controller's time zone. */
 export type TimeOfDay = string;

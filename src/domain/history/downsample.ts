@@ -1,3 +1,4 @@
+import { getDurationMs } from '../timeRanges';
 import type { History } from './history';
 import { findFirstIndexFrom } from './seriesOperations';
 
@@ -15,7 +16,7 @@ const EXTRA_POINTS_PER_SEGMENT = 5;
 /** Splits the samples at the `maxBreakCount` longest gaps. */
 function splitAtGaps({ timesMs, gaps }: History, maxBreakCount: number): Segment[] {
   const breakIndices = [...gaps]
-    .sort((a, b) => b.endMs - b.startMs - (a.endMs - a.startMs))
+    .sort((a, b) => getDurationMs(b) - getDurationMs(a))
     .map(({ endMs }) => findFirstIndexFrom(timesMs, endMs))
     .filter((index) => index > 0 && index < timesMs.length)
     .slice(0, maxBreakCount)

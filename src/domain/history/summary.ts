@@ -1,10 +1,10 @@
 import type { Reading } from '../reading';
 import type { TimeRange } from '../time';
+import { getDurationMs, subtractRanges } from '../timeRanges';
 import { downsampleHistory, type ChartPoint } from './downsample';
 import type { History } from './history';
 import { getDayNightPeriods, getTargetPeriods, type ScoringBasis, type TargetPeriod } from './periods';
 import { calculateStatistics, calculateTimeInRange, getInRangePercent, type Statistics } from './statistics';
-import { subtractRanges } from './timeRanges';
 
 export interface ProfileComparison {
   profileName: string;
@@ -67,10 +67,9 @@ export function summarizeHistory(
   history: History,
   { reading, basis, missingRanges }: SummaryOptions,
 ): HistorySummary {
-  const getLengthMs = ({ startMs, endMs }: TimeRange): number => endMs - startMs;
-  // Subtracting a missing range leaves a sliver of the gap around it, up to the next sample.
+  // Subtracting a missing range leaves a short remainder of the gap around it, up to the next sample.
   const gaps = subtractRanges(history.gaps, missingRanges).filter(
-    (gap) => getLengthMs(gap) > history.medianIntervalMs,
+    (gap) => getDurationMs(gap) > history.medianIntervalMs,
   );
   return {
     range: history.range,
@@ -79,7 +78,7 @@ export function summarizeHistory(
     comparison: basis && compareWithProfile(history, reading, basis),
     faultCount: history.faultCount,
     gapCount: gaps.length,
-    longestGap: gaps.sort((a, b) => getLengthMs(b) - getLengthMs(a))[0] ?? null,
+    longestGap: gaps.sort((a, b) => getDurationMs(b) - getDurationMs(a))[0] ?? null,
     missingRanges,
   };
 }

@@ -1,10 +1,10 @@
 import { combineHistories } from '../history/combineHistories';
 import { createHistory, type History } from '../history/history';
 import { joinSeries, sliceSeries } from '../history/seriesOperations';
-import { mergeRanges } from '../history/timeRanges';
 import { clampNumber } from '../number';
 import type { Series } from '../series';
 import type { TimeRange } from '../time';
+import { mergeRanges } from '../timeRanges';
 import { findEpisodes } from './episodes';
 import { INCIDENT_INTENSITY, type RecordedReading, type ReportEvent } from './event';
 

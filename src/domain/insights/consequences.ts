@@ -1,7 +1,6 @@
-import { mergeRanges } from '../history/timeRanges';
 import { MINUTE_MS, type TimeRange } from '../time';
+import { getDurationMs, measureOverlapMs, mergeRanges } from '../timeRanges';
 import type { EventKind, ReportEvent } from './event';
-import { getDurationMs, measureOverlapMs } from './rangeOverlap';
 
 /** A consequence may cross its own limit before its cause does. */
 const LEAD_MS = 30 * MINUTE_MS;

@@ -1,9 +1,9 @@
 import type { History } from '../history/history';
 import { findIndexRange } from '../history/seriesOperations';
 import { MINUTE_MS, type TimeRange } from '../time';
+import { clipRanges } from '../timeRanges';
 import type { Peak } from './event';
 import { isLoggingDelay } from './gaps';
-import { clipRanges } from './rangeOverlap';
 
 export const MIN_EPISODE_DURATION_MS = 10 * MINUTE_MS;
 /** A return within the limit that lasts no longer than this does not end an episode. */

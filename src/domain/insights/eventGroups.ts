@@ -1,5 +1,5 @@
+import { getDurationMs } from '../timeRanges';
 import { calculateSeverity, LOW_KINDS, type ReportEvent } from './event';
-import { getDurationMs } from './rangeOverlap';
 
 /** The events of one kind and one reading. */
 export interface EventGroup {

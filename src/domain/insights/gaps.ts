@@ -1,8 +1,7 @@
-import { mergeRanges, subtractRanges } from '../history/timeRanges';
 import type { Reading } from '../reading';
 import { MINUTE_MS, type TimeRange } from '../time';
+import { clipRanges, getDurationMs, measureOverlapMs, mergeRanges, subtractRanges } from '../timeRanges';
 import { INCIDENT_INTENSITY, type RecordedReading, type ReportEvent } from './event';
-import { clipRanges, getDurationMs, measureOverlapMs } from './rangeOverlap';
 
 /** A shorter gap cannot hide an excursion. */
 const MIN_REPORTED_GAP_MS = 10 * MINUTE_MS;
@@ -33,7 +32,7 @@ export function findPowerCuts(recordings: RecordedReading[], range: TimeRange): 
   const shortestIntervalMs = Math.min(
     ...recordingsWithSamples.map(({ history }) => history.medianIntervalMs),
   );
-  // Subtracting a missing range leaves a sliver of the gap around it, up to the next sample.
+  // Subtracting a missing range leaves a short remainder of the gap around it, up to the next sample.
   return subtractRanges(commonGaps, missingRanges)
     .filter((gap) => getDurationMs(gap) > shortestIntervalMs && gap.endMs > range.startMs)
     .map((gap) => ({

@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import type { History } from '../history/history';
 import { calculateStatistics } from '../history/statistics';
 import { DAY_MS, MINUTE_MS, SECOND_MS, type TimeRange } from '../time';
-import { measureOverlapMs } from './rangeOverlap';
+import { measureOverlapMs } from '../timeRanges';
 
 const DAY_COUNT = 7;
 const MICROMOLES_PER_MOLE = 1e6;

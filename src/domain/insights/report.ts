@@ -1,8 +1,8 @@
 import { getDayNightPeriods, type ScoringBasis } from '../history/periods';
 import { findIndexRange } from '../history/seriesOperations';
-import { mergeRanges } from '../history/timeRanges';
 import type { SensorType } from '../sensor';
 import type { TimeRange } from '../time';
+import { clipRanges, mergeRanges } from '../timeRanges';
 import { findCondensation } from './condensation';
 import { mergeConsequences } from './consequences';
 import { MIN_EPISODE_DURATION_MS } from './episodes';
@@ -11,7 +11,6 @@ import { groupEvents, type EventGroup } from './eventGroups';
 import { findExcursions, isScoredReading, RAMP_DURATION_MS } from './excursions';
 import { findPowerCuts, findSensorGaps, type SensorGaps } from './gaps';
 import { findLightEvents, getDarkLimit, MARGIN_BEFORE_SWITCH_MS } from './lightEvents';
-import { clipRanges } from './rangeOverlap';
 import { getTotalPercent, scoreReading, type Score } from './scores';
 
 export interface Report {

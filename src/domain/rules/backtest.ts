@@ -1,7 +1,7 @@
 import type { History } from '../history/history';
-import { mergeRanges } from '../history/timeRanges';
 import { createRuleState, evaluateRule, type EvaluatedRule } from '../ruleEvaluation';
 import { SECOND_MS, type TimeRange } from '../time';
+import { mergeRanges } from '../timeRanges';
 import { getWindowPeriods } from '../timeWindow';
 import { getActiveWindow, type ActiveHours } from './activeHours';
 
@@ -51,10 +51,6 @@ export function runBacktest(rule: BacktestRule, history: History, timeZone: stri
     latestRun.endMs = Math.min(latestRun.endMs, range.endMs);
   }
   return runs;
-}
-
-export function getTotalDurationMs(ranges: TimeRange[]): number {
-  return ranges.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
 }
 
 /** Joins the `runs` that are at most `separationMs` apart. */

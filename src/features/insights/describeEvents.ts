@@ -1,8 +1,8 @@
 import type { Formatter } from '../../domain/formatter';
 import { LOW_KINDS, type ReportEvent } from '../../domain/insights/event';
 import { groupEvents, type EventGroup } from '../../domain/insights/eventGroups';
-import { getDurationMs } from '../../domain/insights/rangeOverlap';
 import { convertDifferenceFromCelsius } from '../../domain/temperature';
+import { getDurationMs, getTotalDurationMs } from '../../domain/timeRanges';
 import {
   capitalizeText,
   describeDay,
@@ -70,7 +70,7 @@ function describeConsequences({ events }: EventGroup, formatter: Formatter): str
 
 function describeRepeatedEvents({ events }: EventGroup, context: TextContext): string[] {
   const [worst] = events;
-  const totalMs = events.reduce((sumMs, event) => sumMs + getDurationMs(event), 0);
+  const totalMs = getTotalDurationMs(events);
   const peak = describePeak(worst, context.formatter);
   const worstText = peak
     ? `Worst ${describeDay(getPeakTimeMs(worst), context)}, ${peak}`

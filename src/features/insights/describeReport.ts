@@ -1,9 +1,9 @@
 import type { SensorGaps } from '../../domain/insights/gaps';
 import { getDarkLimit } from '../../domain/insights/lightEvents';
-import { getDurationMs } from '../../domain/insights/rangeOverlap';
 import type { Report } from '../../domain/insights/report';
 import type { Reading } from '../../domain/reading';
 import type { TimeRange } from '../../domain/time';
+import { getTotalDurationMs } from '../../domain/timeRanges';
 import type { ReportPeriod } from '../../state/insights/reportPeriods';
 import { describeDuration, describeTime, joinWords, type TextContext } from './describeTime';
 
@@ -42,7 +42,7 @@ export function describeRanges(ranges: TimeRange[], context: TextContext): strin
   if (first && ranges.length === 1) {
     return `from ${describeTime(first.startMs, context)} to ${describeTime(first.endMs, context)}`;
   }
-  const totalMs = ranges.reduce((sumMs, range) => sumMs + getDurationMs(range), 0);
+  const totalMs = getTotalDurationMs(ranges);
   return `for ${describeDuration(totalMs)}, in ${ranges.length} gaps`;
 }
 

@@ -1,11 +1,11 @@
 import { getRequestFailure, isConnectionFailure, type RequestFailure } from '../../api/requestError';
 import { createHistory, type History } from '../../domain/history/history';
 import { joinSeries } from '../../domain/history/seriesOperations';
-import { mergeRanges, subtractRanges } from '../../domain/history/timeRanges';
 import { calculateVpdHistory } from '../../domain/history/vpdHistory';
 import type { Reading } from '../../domain/reading';
 import type { Sensor } from '../../domain/sensor';
 import type { TimeRange } from '../../domain/time';
+import { mergeRanges, subtractRanges } from '../../domain/timeRanges';
 import { splitIntoDays, type HistoryDay, type HistoryDayCache } from './historyDays';
 
 /** After this many in a row, the remaining days are reported as missing instead of timing out one by one. */

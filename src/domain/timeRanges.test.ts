@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import type { TimeRange } from './time';
 
-import type { TimeRange } from '../time';
 import { mergeRanges, subtractRanges } from './timeRanges';
 
 const TIMES_MS = Array.from({ length: 40 }, (_, timeMs) => timeMs);

@@ -1,7 +1,39 @@
-import type { TimeRange } from '../time';
+import type { TimeRange } from './time';
 
 export function getDurationMs({ startMs, endMs }: TimeRange): number {
   return endMs - startMs;
+}
+
+export function getTotalDurationMs(ranges: TimeRange[]): number {
+  return ranges.reduce((totalMs, range) => totalMs + getDurationMs(range), 0);
+}
+
+/** Returns the union of `ranges` as sorted, disjoint, non-empty ranges. */
+export function mergeRanges(ranges: TimeRange[]): TimeRange[] {
+  const mergedRanges: TimeRange[] = [];
+  for (const { startMs, endMs } of [...ranges].sort((a, b) => a.startMs - b.startMs)) {
+    const previous = mergedRanges.at(-1);
+    if (previous && startMs <= previous.endMs) {
+      previous.endMs = Math.max(previous.endMs, endMs);
+    } else if (startMs < endMs) {
+      mergedRanges.push({ startMs, endMs });
+    }
+  }
+  return mergedRanges;
+}
+
+/** Returns the parts of `ranges` that none of `excludedRanges` covers. */
+export function subtractRanges(ranges: TimeRange[], excludedRanges: TimeRange[]): TimeRange[] {
+  return excludedRanges.reduce(
+    (remainingRanges, excluded) =>
+      remainingRanges
+        .flatMap(({ startMs, endMs }) => [
+          { startMs, endMs: Math.min(endMs, excluded.startMs) },
+          { startMs: Math.max(startMs, excluded.endMs), endMs },
+        ])
+        .filter(({ startMs, endMs }) => startMs < endMs),
+    ranges,
+  );
 }
 
 /** Returns the index of the first range that `isReached` accepts. It must accept every later one too. */
@@ -43,5 +75,5 @@ export function clipRanges<Range extends TimeRange>(ranges: Range[], bounds: Tim
 
 /** Returns how much of `range` the sorted, disjoint `ranges` cover. */
 export function measureOverlapMs(range: TimeRange, ranges: TimeRange[]): number {
-  return clipRanges(ranges, range).reduce((totalMs, overlap) => totalMs + getDurationMs(overlap), 0);
+  return getTotalDurationMs(clipRanges(ranges, range));
 }
