@@ -37,6 +37,24 @@ export interface SavedController {
   lastVisitAtMs: number | null;
 }
 
+export type ControllerChanges = Partial<Omit<SavedController, 'id'>>;
+
+/** Returns the record of a controller that has just been paired. */
+export function createSavedController(
+  fields: Pick<SavedController, 'id' | 'name' | 'firmwareVersion' | 'homeAddress' | 'timeZone'>,
+): SavedController {
+  return {
+    ...fields,
+    remoteAddress: null,
+    location: 'Home',
+    primaryTemperatureSensorId: null,
+    primaryHumiditySensorId: null,
+    leafOffsetC: null,
+    profileObservation: null,
+    lastVisitAtMs: null,
+  };
+}
+
 export function getCurrentAddress({
   location,
   homeAddress,

@@ -1,12 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 
-import { getCurrentAddress, type SavedController } from '../domain/controller';
+import { getCurrentAddress, type ControllerChanges, type SavedController } from '../domain/controller';
 import type { PlatformServices } from '../platform/services';
 import type { ActivityStore } from './activityStore';
 import {
   findController,
   omitController,
+  updateController,
   type ControllersState,
   type ControllersStore,
 } from './controllersStore';
@@ -38,14 +39,14 @@ export class ControllerRegistry {
   }
 
   async restoreSessions({ isCacheDiscarded }: { isCacheDiscarded: boolean }): Promise<void> {
-    const { services, controllersStore, cache } = this.options;
+    const { controllersStore, cache } = this.options;
     const { controllers } = controllersStore.getState();
     // A failed deletion must not prevent the launch. The next launch repeats it.
     await this.deleteOrphanedData().catch(() => undefined);
     await Promise.all(
       controllers.map(async (controller) => {
         const [token, lastPoll] = await Promise.all([
-          services.tokenStore.getToken(controller.id).catch(() => null),
+          this.readToken(controller.id),
           isCacheDiscarded ? cache.discard(controller.id) : cache.restore(controller.id),
         ]);
         this.openSession(controller, token, lastPoll);
@@ -55,29 +56,42 @@ export class ControllerRegistry {
 
   /** Saves a new controller and makes it active. Saves nothing when a write fails. */
   async addController(controller: SavedController, token: string): Promise<void> {
-    const { controllersStore, services } = this.options;
-    await this.replaceToken(controller.id, token);
+    await this.storeToken(controller.id, token);
     this.openSession(controller, token, undefined);
     try {
-      await controllersStore.saveState(({ controllers }) => ({
+      await this.options.controllersStore.saveState(({ controllers }) => ({
         controllers: [...controllers, controller],
         activeControllerId: controller.id,
       }));
     } catch (error) {
       this.closeSession(controller.id);
-      await runStorageWrite(`token:${controller.id}`, () => services.tokenStore.deleteToken(controller.id));
+      await this.storeToken(controller.id, null);
       throw error;
     }
   }
 
-  async replaceToken(id: string, token: string): Promise<void> {
-    await runStorageWrite(`token:${id}`, () => this.options.services.tokenStore.setToken(id, token));
-    this.sessions.get(id)?.updateCredentials({ token });
+  /**
+   * Stores the token before `changes`, so that the old token never goes to a new address, even after a kill.
+   * The session has no token in between, so that its next poll does not take the new one to the old address.
+   */
+  async replaceCredentials(id: string, token: string, changes: ControllerChanges): Promise<void> {
+    const session = this.sessions.get(id);
+    const previousToken = await this.readToken(id);
+    await this.storeToken(id, token);
+    session?.updateCredentials({ token: null });
+    try {
+      await updateController(this.options.controllersStore, id, () => changes);
+    } catch (error) {
+      await this.storeToken(id, previousToken);
+      session?.updateCredentials({ token: previousToken });
+      throw error;
+    }
+    session?.updateCredentials({ token });
   }
 
   /** Deletes the controller's token, cache and record. Rejects with a `StorageError` when a write fails. */
   async removeController(id: string): Promise<void> {
-    await runStorageWrite(`token:${id}`, () => this.options.services.tokenStore.deleteToken(id));
+    await this.storeToken(id, null);
     this.sessions.get(id)?.updateCredentials({ token: null });
     await this.options.cache.remove(id);
     await this.options.controllersStore.saveState((state) => omitController(state, id));
@@ -97,11 +111,24 @@ export class ControllerRegistry {
     await Promise.all(orphanedIds.map((id) => cache.remove(id)));
   }
 
+  /** An unreadable token counts as absent. */
+  private readToken(id: string): Promise<string | null> {
+    return this.options.services.tokenStore.getToken(id).catch(() => null);
+  }
+
+  /** Null deletes the token. */
+  private storeToken(id: string, token: string | null): Promise<void> {
+    const { tokenStore } = this.options.services;
+    return runStorageWrite(`token:${id}`, () =>
+      token === null ? tokenStore.deleteToken(id) : tokenStore.setToken(id, token),
+    );
+  }
+
   private openSession(
     controller: SavedController,
     token: string | null,
     lastPoll: LastPoll | undefined,
-  ): ControllerSession {
+  ): void {
     const session = new ControllerSession(controller.id, {
       fetch: this.options.services.fetch,
       activityStore: this.options.activityStore,
@@ -109,7 +136,6 @@ export class ControllerRegistry {
       lastPoll,
     });
     this.sessions.set(controller.id, session);
-    return session;
   }
 
   private closeSession(id: string): void {

@@ -1,7 +1,7 @@
 import { SystemZone } from 'luxon';
 import * as yup from 'yup';
 
-import { LOCATIONS, type SavedController } from '../domain/controller';
+import { LOCATIONS, type ControllerChanges, type SavedController } from '../domain/controller';
 import { PHASES } from '../domain/profile';
 import { findSupportedZoneName } from '../domain/timeZone';
 import type { KeyValueStore } from '../platform/storage';
@@ -95,7 +95,7 @@ export function omitController(state: ControllersState, id: string): Controllers
 export function updateController(
   store: ControllersStore,
   id: string,
-  getChanges: (controller: SavedController) => Partial<Omit<SavedController, 'id'>>,
+  getChanges: (controller: SavedController) => ControllerChanges,
 ): Promise<void> {
   return store.saveState((state) => ({
     ...state,

@@ -1,9 +1,12 @@
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import type { Simulator } from '../../dev/simulator/simulator';
-import type { ControllerAddress, SavedController } from '../../src/domain/controller';
+import {
+  createSavedController,
+  type ControllerAddress,
+  type SavedController,
+} from '../../src/domain/controller';
 import { openControllersStore } from '../../src/state/controllersStore';
 import { openSettingsStore, type AppSettings } from '../../src/state/settingsStore';
-import { createSavedController } from './savedController';
 
 interface StorageContents {
   /** The first is the active controller. */
@@ -20,10 +23,13 @@ export async function fillStorage(
   for (const { simulator } of pairings) {
     await services.tokenStore.setToken(simulator.definition.serial, simulator.issueToken());
   }
-  const controllers = pairings.map(({ simulator, address, overrides }) => ({
-    ...createSavedController(simulator.definition, address, timeZone),
-    ...overrides,
-  }));
+  const controllers = pairings.map(({ simulator, address, overrides }) => {
+    const { serial, name, firmwareVersion } = simulator.definition;
+    return {
+      ...createSavedController({ id: serial, name, firmwareVersion, homeAddress: address, timeZone }),
+      ...overrides,
+    };
+  });
   if (controllers[0]) {
     const activeControllerId = controllers[0].id;
     const controllersStore = await openControllersStore(services.keyValueStore);

@@ -2,11 +2,15 @@ import isEqual from 'fast-deep-equal';
 
 import type { LoginResult } from '../../api/login';
 import { RequestError } from '../../api/requestError';
-import type { ControllerAddress, Location, SavedController } from '../../domain/controller';
-import type { TokenStore } from '../../platform/storage';
+import {
+  createSavedController,
+  type ControllerAddress,
+  type ControllerChanges,
+  type Location,
+  type SavedController,
+} from '../../domain/controller';
 import type { AppRuntime } from '../appRuntime';
-import { findController, setActiveController, updateController } from '../controllersStore';
-import { runStorageWrite } from '../storage/storageError';
+import { findController, setActiveController } from '../controllersStore';
 import { createSerialName, createUniqueName } from './defaultName';
 
 /** Identifies the home or remote address of a saved controller. */
@@ -29,38 +33,11 @@ export type SaveOutcome =
   /** Nothing was saved: the serial is `controller`'s, and the address is neither its home nor its remote one. */
   | { status: 'needsLocation'; controller: SavedController; pairing: Pairing };
 
-interface PairingStores extends Pick<AppRuntime, 'registry' | 'controllersStore'> {
-  tokenStore: TokenStore;
-}
+type PairingStores = Pick<AppRuntime, 'registry' | 'controllersStore'>;
 
-/**
- * Stores the token before the address, so that the old token never goes to the new address, even after a kill.
- * The session has no token in between, so that its next poll does not take the new one to the old address.
- */
-async function saveCredentials(
-  { registry, controllersStore, tokenStore }: PairingStores,
-  { address, login: { serial, token, firmwareVersion } }: Pairing,
-  location: Location,
-  otherChanges?: Partial<SavedController>,
-): Promise<void> {
-  const session = registry.sessions.get(serial);
-  const previousToken = await tokenStore.getToken(serial).catch(() => null);
-  await runStorageWrite(`token:${serial}`, () => tokenStore.setToken(serial, token));
-  session?.updateCredentials({ token: null });
-  try {
-    await updateController(controllersStore, serial, () => ({
-      ...otherChanges,
-      ...(location === 'Home' ? { homeAddress: address } : { remoteAddress: address }),
-      firmwareVersion,
-    }));
-  } catch (error) {
-    await runStorageWrite(`token:${serial}`, () =>
-      previousToken === null ? tokenStore.deleteToken(serial) : tokenStore.setToken(serial, previousToken),
-    );
-    session?.updateCredentials({ token: previousToken });
-    throw error;
-  }
-  session?.updateCredentials({ token });
+function getConnectionChanges({ address, login }: Pairing, location: Location): ControllerChanges {
+  const addressChange = location === 'Home' ? { homeAddress: address } : { remoteAddress: address };
+  return { ...addressChange, firmwareVersion: login.firmwareVersion };
 }
 
 function findLocation(
@@ -75,20 +52,13 @@ function findLocation(
 
 function createController(pairing: Pairing, existingNames: string[]): SavedController {
   const { address, login, name, discoveredName, timeZone } = pairing;
-  return {
+  return createSavedController({
     id: login.serial,
     name: createUniqueName(name || discoveredName?.trim() || createSerialName(login.serial), existingNames),
     firmwareVersion: login.firmwareVersion,
     homeAddress: address,
-    remoteAddress: null,
-    location: 'Home',
     timeZone,
-    primaryTemperatureSensorId: null,
-    primaryHumiditySensorId: null,
-    leafOffsetC: null,
-    profileObservation: null,
-    lastVisitAtMs: null,
-  };
+  });
 }
 
 /** Adds the controller, or updates the record that has its serial, and makes it active. */
@@ -108,7 +78,11 @@ export async function savePairing(
   if (location === null) {
     return { status: 'needsLocation', controller, pairing };
   }
-  await saveCredentials(stores, pairing, location, { location, name: pairing.name || controller.name });
+  await stores.registry.replaceCredentials(controller.id, pairing.login.token, {
+    ...getConnectionChanges(pairing, location),
+    location,
+    name: pairing.name || controller.name,
+  });
   await setActiveController(stores.controllersStore, controller.id);
   return { status: 'paired' };
 }
@@ -122,6 +96,10 @@ export async function savePairingInSlot(
   if (pairing.login.serial !== slot.id) {
     throw new RequestError({ kind: 'differentController' });
   }
-  await saveCredentials(stores, pairing, slot.location);
+  await stores.registry.replaceCredentials(
+    slot.id,
+    pairing.login.token,
+    getConnectionChanges(pairing, slot.location),
+  );
   return { status: 'paired' };
 }

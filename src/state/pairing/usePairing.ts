@@ -38,12 +38,11 @@ interface PairingControl {
 
 /** Logs in at `address` and saves the result, unless the component unmounts before the login returns. */
 export function usePairing({ address, discoveredName, savedController }: PairingTarget): PairingControl {
-  const { fetch, discovery, deviceSettings, tokenStore } = usePlatformServices();
-  const { registry, controllersStore } = useAppRuntime();
+  const { fetch, discovery, deviceSettings } = usePlatformServices();
+  const runtime = useAppRuntime();
   const [state, setState] = useState<PairingState>({ status: 'idle' });
   const isBusyRef = useRef(false);
   const isMountedRef = useRef(false);
-  const stores = { registry, controllersStore, tokenStore };
   const isLocal = isLocalHost(address.host);
 
   useEffect(() => {
@@ -92,14 +91,14 @@ export function usePairing({ address, discoveredName, savedController }: Pairing
       }
       const pairing = { address, login, name, discoveredName, timeZone: deviceSettings.getRegion().timeZone };
       return savedController
-        ? savePairingInSlot(stores, pairing, savedController)
-        : savePairing(stores, pairing);
+        ? savePairingInSlot(runtime, pairing, savedController)
+        : savePairing(runtime, pairing);
     });
   }
 
   async function selectLocation(location: Location): Promise<void> {
     if (state.status === 'needsLocation') {
-      await runStep(() => savePairing(stores, state.pairing, location));
+      await runStep(() => savePairing(runtime, state.pairing, location));
     }
   }
 

@@ -71,8 +71,7 @@ export class ModelPhone {
   async pairController({ id, simulator }: ObservedController, address: ControllerAddress): Promise<void> {
     const login = { serial: id, token: simulator.issueToken(), firmwareVersion: '1' };
     this.options.monitor.tokenOwners.set(login.token, id);
-    const stores = { ...this.runtime, tokenStore: this.services.tokenStore };
-    await savePairing(stores, { address, login, name: id, timeZone: 'UTC' });
+    await savePairing(this.runtime, { address, login, name: id, timeZone: 'UTC' });
     this.revokeWrites(id);
     this.updateScreens();
   }

@@ -4,7 +4,6 @@ import { MAIN_TENT } from '../../../dev/simulator/definitions';
 import { advanceTime } from '../../support/advanceTime';
 import { getSimulatorAddress } from '../../support/fixture';
 import { renderApp, type RenderOptions } from '../../support/renderApp';
-import { createSavedController } from '../../support/savedController';
 import { enterText, pressButton } from '../../support/userActions';
 import { enterAddress, getLoginRequests, openDiscoveredController, submitPairForm } from './pairingActions';
 
@@ -57,7 +56,16 @@ describe('the saved controller', () => {
 
     expect(await app.getSavedControllers()).toEqual([
       {
-        ...createSavedController(MAIN_TENT, getSimulatorAddress(0), 'Europe/Berlin'),
+        id: MAIN_TENT.serial,
+        name: MAIN_TENT.name,
+        firmwareVersion: MAIN_TENT.firmwareVersion,
+        homeAddress: getSimulatorAddress(0),
+        remoteAddress: null,
+        location: 'Home',
+        timeZone: 'Europe/Berlin',
+        primaryTemperatureSensorId: null,
+        primaryHumiditySensorId: null,
+        leafOffsetC: null,
         profileObservation: expect.anything(),
         lastVisitAtMs: expect.any(Number),
       },
