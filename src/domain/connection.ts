@@ -22,3 +22,8 @@ export function applyPollFailure(connection: Connection): Connection {
 export function isReachable(status: ConnectionStatus): boolean {
   return status === 'Online' || status === 'Stale';
 }
+
+/** Returns whether the connection is lost, as opposed to not established yet or merely slow. */
+export function isDisconnected(status: ConnectionStatus): boolean {
+  return status === 'Offline' || status === 'AuthFailed';
+}

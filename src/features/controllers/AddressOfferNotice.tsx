@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { formatAddress } from '../../domain/address';
 import type { ControllerAddress } from '../../domain/controller';
+import { useSaveController } from '../../state/controllerActions';
 import { useController } from '../../state/ControllerScope';
 import { Notice } from '../../ui/Notice';
-import { useSaveController } from './controllerActions';
 
 interface AddressOfferNoticeProps {
   address: ControllerAddress;

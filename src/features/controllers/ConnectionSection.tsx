@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 
 import { formatAddress } from '../../domain/address';
 import type { Location } from '../../domain/controller';
+import { useSaveController } from '../../state/controllerActions';
 import { useController } from '../../state/ControllerScope';
 import { useOpenPairScreen } from '../../state/useOpenPairScreen';
 import { Card } from '../../ui/Card';
@@ -14,7 +15,6 @@ import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { useSaveController } from './controllerActions';
 import { LocationControl } from './LocationControl';
 
 export function ConnectionSection(): ReactElement {

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { formatAddress } from '../../domain/address';
 import { getCurrentAddress } from '../../domain/controller';
 import { useActiveControllerId } from '../../state/AppRuntimeContext';
+import { useActivateController } from '../../state/controllerActions';
 import { useController } from '../../state/ControllerScope';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -16,7 +17,6 @@ import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useActivateController } from './controllerActions';
 import { ControllerSummary } from './ControllerSummary';
 import { describeSummary, useSummaryModel } from './summaryModel';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { LOCATIONS } from '../../domain/controller';
+import { useSaveController } from '../../state/controllerActions';
 import { useController } from '../../state/ControllerScope';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { useSaveController } from './controllerActions';
 
 const LOCATION_OPTIONS = LOCATIONS.map((location) => ({ value: location, label: location }));
 

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { getPrimarySensors, isOutdated } from '../../domain/reading';
 import { getValidValue, type Sensor } from '../../domain/sensor';
 import { MINUTE_MS } from '../../domain/time';
+import { useSaveController } from '../../state/controllerActions';
 import { useController, useFormatter } from '../../state/ControllerScope';
 import { useLiveState } from '../../state/liveHooks';
 import { useNow } from '../../state/useNow';
@@ -13,7 +14,6 @@ import { ListRow } from '../../ui/ListRow';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
-import { useSaveController } from './controllerActions';
 
 const ID_FIELDS = { Temperature: 'primaryTemperatureSensorId', Humidity: 'primaryHumiditySensorId' } as const;
 

@@ -5,11 +5,11 @@ import * as yup from 'yup';
 
 import { createNameSchema } from '../../domain/fieldSchemas';
 import { useSavedControllers } from '../../state/AppRuntimeContext';
+import { useSaveController } from '../../state/controllerActions';
 import { useController } from '../../state/ControllerScope';
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/FormTextField';
 import { Sheet } from '../../ui/Sheet';
-import { useSaveController } from './controllerActions';
 
 /** Keep it mounted: typed text then outlives closing the sheet. */
 export function RenameSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }): ReactElement {

@@ -6,13 +6,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useActiveControllerId, useSavedControllers } from '../../state/AppRuntimeContext';
+import { useActivateController } from '../../state/controllerActions';
 import { ControllerScope, useController } from '../../state/ControllerScope';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
 import { radius, spacing, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useActivateController } from './controllerActions';
 import { ControllerSummary } from './ControllerSummary';
 import { LocationControl } from './LocationControl';
 import { describeSummary, useSummaryModel } from './summaryModel';

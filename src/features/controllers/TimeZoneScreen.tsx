@@ -4,11 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { MINUTE_MS } from '../../domain/time';
 import { findSupportedZoneName } from '../../domain/timeZone';
 import { usePlatformServices } from '../../platform/PlatformServicesContext';
+import { useSaveController } from '../../state/controllerActions';
 import { useController, useZoneFormatter } from '../../state/ControllerScope';
 import { useNow } from '../../state/useNow';
 import { ListRow } from '../../ui/ListRow';
 import { SearchScreen } from '../../ui/SearchScreen';
-import { useSaveController } from './controllerActions';
 import { findTimeZones, formatCity, formatRegion, getCurrentZoneName } from './timeZones';
 
 interface TimeZoneRowProps {

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { usePlatformServices } from '../../platform/PlatformServicesContext';
+import { useSaveController } from '../../state/controllerActions';
 import { useController, useFormatter, useSession } from '../../state/ControllerScope';
 import type { SearchOutcome } from '../../state/discovery/searchOutcome';
 import type { AddressSearchControl } from '../../state/discovery/useAddressSearch';
 import type { Action } from '../../ui/Button';
-import { useSaveController } from './controllerActions';
 
 /** Something that the grower can try from a connection notice. */
 interface RecoveryStep {

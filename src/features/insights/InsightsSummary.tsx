@@ -13,7 +13,7 @@ import { useSummaryHistories } from '../../state/insights/summaryHistories';
 import { useIsCurrent, useReport } from '../../state/insights/useReport';
 import { useReportReadings } from '../../state/insights/useReportReadings';
 import { useVisit, useVisitTracker } from '../../state/insights/useVisit';
-import { useLiveState } from '../../state/liveHooks';
+import { useIsDisconnected } from '../../state/liveHooks';
 import { useNow } from '../../state/useNow';
 import type { Appearance } from '../../ui/appearance';
 import { Card } from '../../ui/Card';
@@ -35,7 +35,7 @@ export function InsightsSummary(): ReactNode {
   const { controllerId } = useSession();
   const formatter = useFormatter();
   const nowMs = useNow(MINUTE_MS);
-  const isDisconnected = useLiveState(({ status }) => status === 'Offline' || status === 'AuthFailed');
+  const isDisconnected = useIsDisconnected();
   const readings = useReportReadings();
   const visit = useVisit();
   const period = limitPeriod(getDefaultPeriod(visit), visit, nowMs);

@@ -2,10 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { roundTo } from '../../domain/number';
 import { convertDifferenceFromCelsius, convertDifferenceToCelsius } from '../../domain/temperature';
-import { useAppRuntime } from '../../state/AppRuntimeContext';
+import { useSaveController } from '../../state/controllerActions';
 import { useController, useFormatter } from '../../state/ControllerScope';
-import { updateController } from '../../state/controllersStore';
-import { useReportedSave } from '../../state/useReportedSave';
 import { ListRow } from '../../ui/ListRow';
 import { NumberSheet } from '../../ui/NumberSheet';
 import { formatTemperatureDifference } from './describeEvents';
@@ -15,10 +13,9 @@ const MAX_OFFSET_C = 10;
 const TYPICAL_OFFSET_C = -2;
 
 export function LeafOffsetRow(): ReactElement {
-  const { controllersStore } = useAppRuntime();
-  const { id, leafOffsetC } = useController();
+  const { leafOffsetC } = useController();
   const formatter = useFormatter();
-  const reportSave = useReportedSave();
+  const saveController = useSaveController();
   const [isEditing, setIsEditing] = useState(false);
   const { temperatureUnit } = formatter.options;
   const maxOffset = convertDifferenceFromCelsius(MAX_OFFSET_C, temperatureUnit);
@@ -29,7 +26,7 @@ export function LeafOffsetRow(): ReactElement {
     );
 
   function saveOffset(offsetC: number | null): Promise<boolean> {
-    return reportSave(updateController(controllersStore, id, () => ({ leafOffsetC: offsetC })));
+    return saveController({ leafOffsetC: offsetC });
   }
 
   return (

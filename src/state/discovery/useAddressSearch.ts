@@ -6,7 +6,7 @@ import { usePlatformServices } from '../../platform/PlatformServicesContext';
 import { isAppActive } from '../activityStore';
 import { useAppRuntime } from '../AppRuntimeContext';
 import { useController, useSession } from '../ControllerScope';
-import { useLiveState } from '../liveHooks';
+import { useIsDisconnected } from '../liveHooks';
 import type { ControllerSession } from '../session/controllerSession';
 import { AddressSearch } from './addressSearch';
 import { getSearchOutcome, type SearchOutcome } from './searchOutcome';
@@ -36,7 +36,7 @@ export function useAddressSearch(): AddressSearchControl {
   const controller = useController();
   const search = getAddressSearch(useSession(), usePlatformServices().discovery);
   const isActive = useStore(useAppRuntime().activityStore, isAppActive);
-  const isDisconnected = useLiveState(({ status }) => status === 'Offline' || status === 'AuthFailed');
+  const isDisconnected = useIsDisconnected();
   const isInEpisode = isActive && isDisconnected;
   const { scan, isRequested } = useStore(search.store);
 

@@ -31,7 +31,7 @@ export interface HistoryQuery {
   refresh(): Promise<unknown>;
 }
 
-function resolveSpan(span: HistorySpan, nowMs: number): TimeRange {
+export function resolveSpan(span: HistorySpan, nowMs: number): TimeRange {
   return 'durationMs' in span
     ? { startMs: nowMs - span.durationMs, endMs: nowMs }
     : { startMs: span.startMs, endMs: Math.min(span.endMs ?? nowMs, nowMs) };

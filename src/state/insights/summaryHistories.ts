@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../../domain/time';
 import { useSession } from '../ControllerScope';
 import { HistoryDayCache } from '../history/historyDays';
 import { getSourceSensors, loadHistories, type LoadedHistories } from '../history/loadHistories';
-import type { HistorySpan } from '../history/useHistories';
+import { resolveSpan, type HistorySpan } from '../history/useHistories';
 import { useCanRequest, useLiveState } from '../liveHooks';
 import { ThrottledDayCache } from './throttledDayCache';
 import { REPORT_REFRESH_INTERVAL_MS } from './useReport';
@@ -41,14 +41,14 @@ export function useSummaryHistories(
   return useQuery({
     queryKey: [controllerId, QUERY_NAME, summaryId],
     queryFn: ({ queryKey, signal }) => {
-      const endMs = Date.now();
-      const idleMs = endMs - (queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0);
+      const nowMs = Date.now();
+      const idleMs = nowMs - (queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0);
       return loadHistories(readings, {
         cache:
           idleMs < 2 * REPORT_REFRESH_INTERVAL_MS
             ? new ThrottledDayCache(queryClient, session, signal)
             : new HistoryDayCache(queryClient, session),
-        range: { startMs: 'durationMs' in span ? endMs - span.durationMs : span.startMs, endMs },
+        range: resolveSpan(span, nowMs),
         isBackground: true,
         canRequest: () => !signal.aborted && liveStore.getState().isPolling,
         onProgress: () => undefined,

@@ -1,5 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { isDisconnected } from '../../domain/connection';
 
 import { Notice } from '../../ui/Notice';
 import { useController } from '../ControllerScope';
@@ -11,7 +12,7 @@ export function EditorConnectionNotice(): ReactNode {
   const { name } = useController();
   const status = useLiveState((state) => state.status);
   const openPairScreen = useOpenPairScreen();
-  if (status !== 'Offline' && status !== 'AuthFailed') {
+  if (!isDisconnected(status)) {
     return null;
   }
   return (

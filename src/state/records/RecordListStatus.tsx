@@ -12,7 +12,7 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useFormatter } from '../ControllerScope';
 import { describeFailure } from '../describeFailure';
-import { useLiveState } from '../liveHooks';
+import { useIsDisconnected } from '../liveHooks';
 import { useNow } from '../useNow';
 
 const SKELETON_HEIGHT = 148;
@@ -30,7 +30,7 @@ interface RecordListStatusProps {
 export function RecordListStatus({ pluralNoun, query }: RecordListStatusProps): ReactElement | null {
   const formatter = useFormatter();
   const nowMs = useNow(MINUTE_MS);
-  const isDisconnected = useLiveState(({ status }) => status === 'Offline' || status === 'AuthFailed');
+  const isDisconnected = useIsDisconnected();
   const retryAction = { label: 'Try again', onPress: () => void query.refetch() };
   const cause = query.error && describeFailure(getRequestFailure(query.error));
 

@@ -1,11 +1,11 @@
-import type { SavedController } from '../../domain/controller';
-import { useAppRuntime } from '../../state/AppRuntimeContext';
-import { useController } from '../../state/ControllerScope';
-import { setActiveController, updateController } from '../../state/controllersStore';
-import { useReportedSave } from '../../state/useReportedSave';
+import type { ControllerChanges } from '../domain/controller';
+import { useAppRuntime } from './AppRuntimeContext';
+import { useController } from './ControllerScope';
+import { setActiveController, updateController } from './controllersStore';
+import { useReportedSave } from './useReportedSave';
 
 /** Returns a function that changes the scope's controller, and resolves with whether the change was saved. */
-export function useSaveController(): (changes: Partial<Omit<SavedController, 'id'>>) => Promise<boolean> {
+export function useSaveController(): (changes: ControllerChanges) => Promise<boolean> {
   const { controllersStore } = useAppRuntime();
   const { id } = useController();
   const reportSave = useReportedSave();
