@@ -1,8 +1,7 @@
 import type { DateRange, EnergyRecord } from '../domain/energyRecord';
+import { ISO_DATE_PATTERN } from '../domain/time';
 import { isBoundedNumber } from './limits';
 import { RequestError } from './requestError';
-
-const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 // A type guard instead of yup, which is slow on Hermes: a month has hundreds of records.
 function parseEnergyRecord(item: unknown): EnergyRecord {

@@ -17,6 +17,8 @@ export interface Channel {
   overrideUntilMs: number | null;
 }
 
+export const FULL_LEVEL = 100;
+
 export const OVERRIDE_MINUTES = { min: 5, max: 720, default: 60 } as const;
 
 export type ChannelCommand =

@@ -3,6 +3,7 @@ import * as yup from 'yup';
 import { parseDecimal } from './number';
 
 export const MAX_NAME_LENGTH = 40;
+export const NAME_IN_USE_MESSAGE = 'That name is already in use.';
 
 interface NumberFieldOptions {
   min: number;
@@ -54,9 +55,5 @@ export function createNameSchema(existingNames: string[]): yup.StringSchema<stri
       `Use at most ${MAX_NAME_LENGTH} characters.`,
       (name) => [...name].length <= MAX_NAME_LENGTH,
     )
-    .test(
-      'unique',
-      'That name is already in use.',
-      (name) => !existingNames.some((other) => isSameName(other, name)),
-    );
+    .test('unique', NAME_IN_USE_MESSAGE, (name) => !existingNames.some((other) => isSameName(other, name)));
 }

@@ -15,6 +15,8 @@ export interface TimeRange {
 /** A calendar date as `YYYY-MM-DD`. */
 export type IsoDate = string;
 
+export const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
 export function getIsoDate(epochMs: number, timeZone: string): IsoDate {
   return DateTime.fromMillis(epochMs, { zone: timeZone }).toFormat('yyyy-MM-dd', { locale: 'en-US' });
 }

@@ -1,4 +1,4 @@
-import type { Channel } from '../channel';
+import { FULL_LEVEL, type Channel } from '../channel';
 import type { LightScheduleEntry } from '../profile';
 
 /** The power that an estimate assumes for the whole runtime. */
@@ -7,8 +7,6 @@ export interface Assumption {
   level: number;
   levelSource: 'profile' | 'channel' | 'default';
 }
-
-const FULL_LEVEL = 100;
 
 /** Returns null for a channel without rated watts. `lightSchedule` is the active profile's. */
 export function getAssumption(channel: Channel, lightSchedule: LightScheduleEntry[]): Assumption | null {

@@ -1,4 +1,4 @@
-import type { Channel } from '../channel';
+import { FULL_LEVEL, type Channel } from '../channel';
 import { estimateKWh } from '../energy/estimate';
 import { getLightWindows } from '../lightSchedule';
 import type { LightScheduleEntry } from '../profile';
@@ -25,7 +25,7 @@ export function projectLightEnergy(schedule: LightScheduleEntry[], channels: Cha
   for (const entry of schedule.filter(({ level }) => level > 0)) {
     const light = findLight(channels, entry.channelIndex);
     if (light?.ratedWatts) {
-      const level = light.dimmable ? entry.level : 100;
+      const level = light.dimmable ? entry.level : FULL_LEVEL;
       projection.dailyKWh += estimateKWh({ ratedWatts: light.ratedWatts, level }, getLightMinutes([entry]));
     } else if (light) {
       projection.unratedLights.push(light);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Channel } from '../../domain/channel';
+import { FULL_LEVEL, type Channel } from '../../domain/channel';
 import {
   createOverrideCommand,
   getChannelOutput,
@@ -12,8 +12,6 @@ import { useController } from '../../state/ControllerScope';
 import { useActiveProfile } from '../../state/queries/profiles';
 import { useChannelCommand } from '../../state/useChannelCommand';
 import { findOutputPrompt, type ChannelPrompt } from './channelPrompt';
-
-const FULL_LEVEL = 100;
 
 export interface ChannelControls {
   prompt: ChannelPrompt | null;

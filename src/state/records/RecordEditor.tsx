@@ -22,7 +22,7 @@ interface RecordEditorProps<
   Values extends FieldValues,
 > extends RecordSaveOptions<Draft, Item, Values> {
   title: string;
-  /** Shown in place of the Delete button. */
+  /** Shown instead of the Delete button. */
   deleteRestriction?: string | null;
   /** The form's fields. */
   children: ReactNode;

@@ -1,14 +1,14 @@
 import isEqual from 'fast-deep-equal';
 
 import { isOutcomeUnknown } from '../../api/requestError';
-import { isSameName } from '../../domain/fieldSchemas';
+import { isSameName, NAME_IN_USE_MESSAGE } from '../../domain/fieldSchemas';
 import type { RecordGateway } from './recordGateway';
 import type { NamedDraft, RecordType, StoredRecord } from './recordTypes';
 import type { SaveResult, WriteResult } from './writeResult';
 
 const NAME_IN_USE: WriteResult = {
   outcome: 'failed',
-  failure: { kind: 'validation', fieldErrors: { name: 'That name is already in use.' } },
+  failure: { kind: 'validation', fieldErrors: { name: NAME_IN_USE_MESSAGE } },
 };
 
 /** Creates, updates and deletes records. Use one instance per draft: it remembers its unconfirmed saves. */

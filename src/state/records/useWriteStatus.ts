@@ -17,7 +17,7 @@ export interface WriteStatus {
   clearError(): void;
   /** Runs `task` unless one is already running, so that a double tap writes once. */
   runExclusively(task: () => Promise<void>): void;
-  /** Shows a toast and sets `error`, with `message` in place of the default. Returns whether `result` is confirmed. */
+  /** Shows a toast and sets `error`, with `message` instead of the default. Returns whether `result` is confirmed. */
   reportResult(result: WriteResult, titles: WriteTitles, message?: string): boolean;
 }
 

@@ -8,6 +8,7 @@ import type { Visit } from '../../domain/insights/visit';
 import { PHASES, type Profile } from '../../domain/profile';
 import { RULE_ACTIONS, RULE_OPERATORS, type Rule } from '../../domain/rule';
 import { SENSOR_TYPES } from '../../domain/sensor';
+import { ISO_DATE_PATTERN } from '../../domain/time';
 import { TIME_OF_DAY_PATTERN } from '../../domain/timeWindow';
 import type { LastPoll } from '../session/liveState';
 
@@ -16,7 +17,7 @@ const flag = yup.boolean().defined();
 const number = yup.number().defined();
 const nullableNumber = number.nullable();
 const timeOfDay = text.matches(TIME_OF_DAY_PATTERN);
-const isoDate = text.matches(/^\d{4}-\d{2}-\d{2}$/);
+const isoDate = text.matches(ISO_DATE_PATTERN);
 const timeRange = yup.object({ startMs: number, endMs: number }).defined();
 
 const sensorSchema = yup.object({

@@ -3,7 +3,7 @@ export const STORAGE_FAILURE_TOAST = 'Can’t save to this phone';
 /** Carries no stored value, so that a token cannot reach a log through it. */
 export class StorageError extends Error {
   constructor(
-    readonly operation: 'read' | 'write',
+    operation: 'read' | 'write',
     readonly key: string,
   ) {
     super(`Storage ${operation} failed for key "${key}"`);
