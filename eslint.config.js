@@ -4,7 +4,17 @@ const { defineConfig } = require('eslint/config');
 const tseslint = require('typescript-eslint');
 
 // A layer may import only the layers after it.
-const LAYERS = ['App.tsx', 'navigation', 'features', 'state', 'ui', 'api', 'platform', 'domain'];
+const LAYERS = [
+  'App.tsx',
+  'navigation',
+  'features',
+  'components',
+  'state',
+  'ui',
+  'api',
+  'platform',
+  'domain',
+];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,

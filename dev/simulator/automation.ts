@@ -1,5 +1,5 @@
-import { createRuleState, evaluateRule } from '../../src/domain/ruleEvaluation';
 import { getActiveWindow } from '../../src/domain/rules/activeHours';
+import { createRuleState, evaluateRule } from '../../src/domain/rules/ruleEvaluation';
 import { isWithinWindow } from '../../src/domain/timeWindow';
 import { getControllerTimeMs, readSensor, type Device } from './device';
 import { executeProfile, getIrrigationRange } from './profileExecution';

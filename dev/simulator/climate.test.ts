@@ -1,5 +1,5 @@
-import { isDayPeriod } from '../../src/domain/lightSchedule';
-import { getRangePosition, getTargetRange } from '../../src/domain/targets';
+import { isDayPeriod } from '../../src/domain/profiles/lightSchedule';
+import { getRangePosition, getTargetRange } from '../../src/domain/profiles/targets';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { MAIN_TENT, SEEDLING_SHELF } from './definitions';
 import { createFixture, NOON_MS } from './testFixture';

@@ -1,5 +1,5 @@
 import { clampNumber } from '../../src/domain/number';
-import type { ProfileDraft } from '../../src/domain/profile';
+import type { ProfileDraft } from '../../src/domain/profiles/profile';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import type { ControllerDefinition } from './definitions';
 import type { WireChannel } from './wireFormat';

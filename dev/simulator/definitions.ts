@@ -1,4 +1,4 @@
-import type { LightScheduleEntry, Profile } from '../../src/domain/profile';
+import type { LightScheduleEntry, Profile } from '../../src/domain/profiles/profile';
 import { MINUTE_MS } from '../../src/domain/time';
 import type { WireChannel, WireRule, WireSensor } from './wireFormat';
 

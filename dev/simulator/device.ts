@@ -1,4 +1,4 @@
-import type { RuleState } from '../../src/domain/ruleEvaluation';
+import type { RuleState } from '../../src/domain/rules/ruleEvaluation';
 import type { Climate } from './climate';
 import type { ControllerDefinition, SensorDefinition } from './definitions';
 import { applyDisturbances, type Disturbance } from './disturbance';

@@ -1,5 +1,5 @@
-import type { EnergyRecord } from '../../src/domain/energyRecord';
-import { getLightWindows } from '../../src/domain/lightSchedule';
+import type { EnergyRecord } from '../../src/domain/energy/energyRecord';
+import { getLightWindows } from '../../src/domain/profiles/lightSchedule';
 import { DAY_MS, MINUTE_MS, MINUTES_PER_DAY, type IsoDate } from '../../src/domain/time';
 import { mergeWindows } from '../../src/domain/timeWindow';
 import { getOutputFraction } from './climate';

@@ -1,4 +1,4 @@
-import type { Profile } from '../../src/domain/profile';
+import type { Profile } from '../../src/domain/profiles/profile';
 import type { ValueRange } from '../../src/domain/sensor';
 import { createTimeWindow, isWithinWindow } from '../../src/domain/timeWindow';
 import type { ChannelDefinition, ControllerDefinition } from './definitions';

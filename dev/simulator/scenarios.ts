@@ -1,4 +1,4 @@
-import { getLightWindows } from '../../src/domain/lightSchedule';
+import { getLightWindows } from '../../src/domain/profiles/lightSchedule';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time';
 import { getWindowPeriods } from '../../src/domain/timeWindow';
 import type { Device } from './device';

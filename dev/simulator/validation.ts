@@ -1,8 +1,8 @@
 import * as yup from 'yup';
 
 import { OVERRIDE_MINUTES } from '../../src/domain/channel';
-import { PHASES } from '../../src/domain/profile';
-import { RULE_ACTIONS, RULE_OPERATORS } from '../../src/domain/rule';
+import { PHASES } from '../../src/domain/profiles/profile';
+import { RULE_ACTIONS, RULE_OPERATORS } from '../../src/domain/rules/rule';
 import { TIME_OF_DAY_PATTERN } from '../../src/domain/timeWindow';
 import type { ControllerState, WireChannel } from './wireFormat';
 

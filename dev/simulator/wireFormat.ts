@@ -1,7 +1,7 @@
 import type { Channel } from '../../src/domain/channel';
-import type { EnergyRecord } from '../../src/domain/energyRecord';
-import type { Profile } from '../../src/domain/profile';
-import type { RuleDraft } from '../../src/domain/rule';
+import type { EnergyRecord } from '../../src/domain/energy/energyRecord';
+import type { Profile } from '../../src/domain/profiles/profile';
+import type { RuleDraft } from '../../src/domain/rules/rule';
 import type { SensorType } from '../../src/domain/sensor';
 
 export interface WireSensor {

@@ -1,9 +1,9 @@
 import type { Channel, ChannelCommand } from '../domain/channel';
-import type { DateRange, EnergyRecord } from '../domain/energyRecord';
-import type { Profile, ProfileDraft } from '../domain/profile';
-import type { Rule, RuleDraft } from '../domain/rule';
+import type { DateRange, EnergyRecord } from '../domain/energy/energyRecord';
+import type { Series } from '../domain/history/series';
+import type { Profile, ProfileDraft } from '../domain/profiles/profile';
+import type { Rule, RuleDraft } from '../domain/rules/rule';
 import type { Sensor } from '../domain/sensor';
-import type { Series } from '../domain/series';
 import type { TimeRange } from '../domain/time';
 
 export interface LiveSnapshot {

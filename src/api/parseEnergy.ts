@@ -1,4 +1,4 @@
-import type { DateRange, EnergyRecord } from '../domain/energyRecord';
+import type { DateRange, EnergyRecord } from '../domain/energy/energyRecord';
 import { ISO_DATE_PATTERN } from '../domain/time';
 import { isBoundedNumber } from './limits';
 import { RequestError } from './requestError';

@@ -1,4 +1,4 @@
-import type { Series } from '../domain/series';
+import type { Series } from '../domain/history/series';
 import { convertToCelsius } from '../domain/temperature';
 import type { TimeRange } from '../domain/time';
 import { isBoundedNumber } from './limits';

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
+import { PHASES, type Profile } from '../domain/profiles/profile';
 
-import { PHASES, type Profile } from '../domain/profile';
 import { MAX_SCHEDULE_ENTRY_COUNT } from './limits';
 import {
   createEnumField,

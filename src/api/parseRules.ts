@@ -1,6 +1,6 @@
 import * as yup from 'yup';
+import { RULE_ACTIONS, RULE_OPERATORS, type Rule } from '../domain/rules/rule';
 
-import { RULE_ACTIONS, RULE_OPERATORS, type Rule } from '../domain/rule';
 import { TIME_OF_DAY_PATTERN } from '../domain/timeWindow';
 import {
   lenientNumber,

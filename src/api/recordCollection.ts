@@ -1,4 +1,4 @@
-import type { LightScheduleEntry, ProfileDraft } from '../domain/profile';
+import type { LightScheduleEntry, ProfileDraft } from '../domain/profiles/profile';
 import type { RecordCollection } from './controllerClient';
 import type { Transport } from './transport';
 

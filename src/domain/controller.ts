@@ -1,4 +1,4 @@
-import type { Phase } from './profile';
+import type { Phase } from './profiles/profile';
 import type { IsoDate } from './time';
 
 export interface ControllerAddress {

@@ -1,9 +1,9 @@
 import { roundToDisplayPrecision } from './formatter';
-import { isDayPeriod } from './lightSchedule';
-import type { Profile } from './profile';
+import { isDayPeriod } from './profiles/lightSchedule';
+import type { Profile } from './profiles/profile';
+import { getRangePosition, getTargetRange } from './profiles/targets';
 import { isOutdated, type Reading } from './reading';
 import { getValidValue } from './sensor';
-import { getRangePosition, getTargetRange } from './targets';
 
 export type ReadingProblem = 'low' | 'high' | 'fault' | 'outdated';
 

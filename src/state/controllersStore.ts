@@ -2,7 +2,7 @@ import { SystemZone } from 'luxon';
 import * as yup from 'yup';
 
 import { LOCATIONS, type ControllerChanges, type SavedController } from '../domain/controller';
-import { PHASES } from '../domain/profile';
+import { PHASES } from '../domain/profiles/profile';
 import { findSupportedZoneName } from '../domain/timeZone';
 import type { KeyValueStore } from '../platform/storage';
 import { createPersistedStore, type PersistedStore } from './storage/persistedStore';

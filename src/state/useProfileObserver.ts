@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
+import { observeActiveProfile } from '../domain/profiles/profileObservation';
 
-import { observeActiveProfile } from '../domain/profileObservation';
 import { MINUTE_MS } from '../domain/time';
 import { useAppRuntime } from './AppRuntimeContext';
 import { useController } from './ControllerScope';

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import type { DateRange } from '../domain/energy/energyRecord';
 
-import type { DateRange } from '../domain/energyRecord';
 import { usePlatformServices } from '../platform/PlatformServicesContext';
 import { useAppRuntime } from './AppRuntimeContext';
 import { useController } from './ControllerScope';

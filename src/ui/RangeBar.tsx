@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { clampNumber } from '../domain/number';
+import { getRangePosition } from '../domain/profiles/targets';
 import type { ValueRange } from '../domain/sensor';
-import { getRangePosition } from '../domain/targets';
 import { getTint, radius, useTheme, type ColorName } from './theme';
 
 const BAND_START_PERCENT = 30;

@@ -15,7 +15,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import Wind from 'lucide-react-native/icons/wind';
 
 import type { ChannelKind } from '../domain/channel';
-import type { Phase } from '../domain/profile';
+import type { Phase } from '../domain/profiles/profile';
 import type { SensorType } from '../domain/sensor';
 import type { ColorName } from './theme';
 

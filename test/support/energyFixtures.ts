@@ -1,4 +1,4 @@
-import type { EnergyRecord } from '../../src/domain/energyRecord';
+import type { EnergyRecord } from '../../src/domain/energy/energyRecord';
 import { createChannel } from './liveRecords';
 
 export const LIGHT = createChannel({ level: 40, ratedWatts: 150 });

@@ -1,5 +1,5 @@
 import type { Channel } from '../../src/domain/channel';
-import type { ProfileDraft } from '../../src/domain/profile';
+import type { ProfileDraft } from '../../src/domain/profiles/profile';
 import type { Sensor, SensorType } from '../../src/domain/sensor';
 
 export function createSensor(

@@ -1,8 +1,8 @@
 import { HUMIDITY_RULE } from '../../dev/simulator/testFixture';
 import type { WireRule } from '../../dev/simulator/wireFormat';
 import { Formatter } from '../../src/domain/formatter';
-import type { Rule } from '../../src/domain/rule';
 import type { Equipment } from '../../src/domain/rules/equipment';
+import type { Rule } from '../../src/domain/rules/rule';
 import type { TemperatureUnit } from '../../src/domain/temperature';
 
 export const EQUIPMENT: Equipment = {

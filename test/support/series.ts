@@ -1,4 +1,4 @@
-import type { Series } from '../../src/domain/series';
+import type { Series } from '../../src/domain/history/series';
 import { MINUTE_MS } from '../../src/domain/time';
 
 /** Builds a series from `[minute, value]` pairs. Minutes count from the epoch. */

@@ -1,8 +1,8 @@
 import { createFormatter } from '../../../test/support/createFormatter';
 import { createRecord, LIGHT } from '../../../test/support/energyFixtures';
 import type { Channel } from '../channel';
-import type { EnergyRecord } from '../energyRecord';
 import { createEnergyCsv } from './energyCsv';
+import type { EnergyRecord } from './energyRecord';
 import { getDateRange } from './period';
 import { summarizeEnergy } from './summary';
 

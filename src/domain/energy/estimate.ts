@@ -1,5 +1,5 @@
 import { FULL_LEVEL, type Channel } from '../channel';
-import type { LightScheduleEntry } from '../profile';
+import type { LightScheduleEntry } from '../profiles/profile';
 
 /** The power that an estimate assumes for the whole runtime. */
 export interface Assumption {

@@ -1,4 +1,4 @@
-import type { DateRange } from '../energyRecord';
+import type { DateRange } from './energyRecord';
 import { DAY_MS, type IsoDate } from '../time';
 
 export const MAX_PERIOD_DAY_COUNT = 30;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createRecord, LIGHT } from '../../../test/support/energyFixtures';
-import type { EnergyRecord } from '../energyRecord';
+import type { EnergyRecord } from './energyRecord';
 import { getDateRange, listDates } from './period';
 import { summarizeEnergy } from './summary';
 import type { Usage } from './usage';

@@ -1,7 +1,7 @@
 import type { Channel } from '../channel';
-import type { DateRange, EnergyRecord } from '../energyRecord';
-import type { LightScheduleEntry } from '../profile';
+import type { LightScheduleEntry } from '../profiles/profile';
 import type { IsoDate } from '../time';
+import type { DateRange, EnergyRecord } from './energyRecord';
 import { getAssumption, type Assumption } from './estimate';
 import { listDates } from './period';
 import { createUsageEntry, hasEntries, sumUsage, type Usage, type UsageEntry } from './usage';

@@ -1,4 +1,4 @@
-import type { EnergyRecord } from '../energyRecord';
+import type { EnergyRecord } from './energyRecord';
 import { estimateKWh, type Assumption } from './estimate';
 
 export type EnergySource = 'metered' | 'estimated' | 'unknown';

@@ -1,4 +1,4 @@
-import type { Series } from '../series';
+import type { Series } from './series';
 import type { History } from './history';
 
 type CombineValues = (firstValue: number, secondValue: number) => number;

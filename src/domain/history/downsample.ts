@@ -1,6 +1,6 @@
 import { getDurationMs } from '../timeRanges';
 import type { History } from './history';
-import { findFirstIndexFrom } from './seriesOperations';
+import { findFirstIndexFrom } from './series';
 
 /** A null value breaks the line. */
 export type ChartPoint = [timeMs: number, value: number | null];

@@ -1,8 +1,7 @@
 import { getPlausibleRange, type SensorType } from '../sensor';
-import type { Series } from '../series';
 import type { TimeRange } from '../time';
 import { calculateMedianInterval } from './medianInterval';
-import { sliceSeries } from './seriesOperations';
+import { sliceSeries, type Series } from './series';
 
 const GAP_INTERVAL_FACTOR = 3;
 

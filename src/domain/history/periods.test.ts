@@ -1,4 +1,4 @@
-import type { ProfileDraft } from '../profile';
+import type { ProfileDraft } from '../profiles/profile';
 import { HOUR_MS } from '../time';
 import { getDayNightPeriods, getTargetPeriods } from './periods';
 

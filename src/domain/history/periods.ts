@@ -1,7 +1,7 @@
-import { getLightWindows } from '../lightSchedule';
-import type { ProfileDraft } from '../profile';
+import { getLightWindows } from '../profiles/lightSchedule';
+import type { ProfileDraft } from '../profiles/profile';
+import { getTargetRange, type TargetRange } from '../profiles/targets';
 import type { SensorType } from '../sensor';
-import { getTargetRange, type TargetRange } from '../targets';
 import type { TimeRange } from '../time';
 import { getWindowPeriods } from '../timeWindow';
 

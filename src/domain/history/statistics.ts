@@ -1,7 +1,7 @@
 import type { TimeRange } from '../time';
 import type { History } from './history';
 import type { TargetPeriod } from './periods';
-import { findIndexRange } from './seriesOperations';
+import { findIndexRange } from './series';
 
 export interface Statistics {
   min: number;

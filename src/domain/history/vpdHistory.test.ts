@@ -1,6 +1,6 @@
 import { createMinuteRange, createRegularSeries, createSeries } from '../../../test/support/series';
-import type { Series } from '../series';
 import { createHistory } from './history';
+import type { Series } from './series';
 import { calculateVpdHistory } from './vpdHistory';
 
 const RANGE = createMinuteRange(0, 10);

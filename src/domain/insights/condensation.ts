@@ -1,8 +1,7 @@
 import { combineHistories } from '../history/combineHistories';
 import { createHistory, type History } from '../history/history';
-import { joinSeries, sliceSeries } from '../history/seriesOperations';
+import { joinSeries, sliceSeries, type Series } from '../history/series';
 import { clampNumber } from '../number';
-import type { Series } from '../series';
 import type { TimeRange } from '../time';
 import { mergeRanges } from '../timeRanges';
 import { findEpisodes } from './episodes';

@@ -1,5 +1,5 @@
 import type { History } from '../history/history';
-import { findIndexRange } from '../history/seriesOperations';
+import { findIndexRange } from '../history/series';
 import { MINUTE_MS, type TimeRange } from '../time';
 import { clipRanges } from '../timeRanges';
 import type { Peak } from './event';

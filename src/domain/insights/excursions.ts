@@ -1,8 +1,8 @@
 import type { DayNightPeriod } from '../history/periods';
-import type { ProfileDraft } from '../profile';
+import type { ProfileDraft } from '../profiles/profile';
+import { getTargetRange } from '../profiles/targets';
 import type { Reading } from '../reading';
 import type { SensorType } from '../sensor';
-import { getTargetRange } from '../targets';
 import { MINUTE_MS, type TimeRange } from '../time';
 import { findEpisodes, type LimitPeriod, type Side } from './episodes';
 import type { EventKind, RecordedReading, ReportEvent } from './event';

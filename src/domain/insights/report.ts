@@ -1,5 +1,5 @@
 import { getDayNightPeriods, type ScoringBasis } from '../history/periods';
-import { findIndexRange } from '../history/seriesOperations';
+import { findIndexRange } from '../history/series';
 import type { SensorType } from '../sensor';
 import type { TimeRange } from '../time';
 import { clipRanges, mergeRanges } from '../timeRanges';

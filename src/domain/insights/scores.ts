@@ -1,6 +1,6 @@
 import { getTargetPeriods, type DayNightPeriod } from '../history/periods';
 import { calculateTimeInRange, getInRangePercent, type TimeInRange } from '../history/statistics';
-import type { ProfileDraft } from '../profile';
+import type { ProfileDraft } from '../profiles/profile';
 import type { Reading } from '../reading';
 import type { RecordedReading } from './event';
 

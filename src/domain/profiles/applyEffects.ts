@@ -1,6 +1,6 @@
 import type { Channel } from '../channel';
-import { isDayPeriod } from '../lightSchedule';
-import type { LightScheduleEntry } from '../profile';
+import { isDayPeriod } from './lightSchedule';
+import type { LightScheduleEntry } from './profile';
 
 export interface LightChange {
   light: Channel;

@@ -1,10 +1,10 @@
 import { findNumberError } from '../fieldSchemas';
 import type { Formatter } from '../formatter';
 import { roundTo } from '../number';
-import { getRangePosition, type RangePosition } from '../targets';
 import { calculateVpd } from '../vpd';
 import { getTargetLimits } from './profileSchema';
 import { parseTarget } from './profileValues';
+import { getRangePosition, type RangePosition } from './targets';
 
 export const VPD_INPUT_FIELDS = ['tempDayC', 'humDay', 'tempNightC', 'humNight', 'vpdMin', 'vpdMax'] as const;
 

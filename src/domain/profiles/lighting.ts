@@ -1,8 +1,8 @@
 import { FULL_LEVEL, type Channel } from '../channel';
 import { estimateKWh } from '../energy/estimate';
-import { getLightWindows } from '../lightSchedule';
-import type { LightScheduleEntry } from '../profile';
 import { getCoveredMinutes } from '../timeWindow';
+import { getLightWindows } from './lightSchedule';
+import type { LightScheduleEntry } from './profile';
 
 /** Returns the minutes per day in which at least one light is on. */
 export function getLightMinutes(schedule: LightScheduleEntry[]): number {

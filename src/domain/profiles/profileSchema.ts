@@ -2,8 +2,8 @@ import * as yup from 'yup';
 
 import { createNameSchema, createNumberTextSchema, findNumberError } from '../fieldSchemas';
 import { parseDecimal, roundTo } from '../number';
-import { PHASES } from '../profile';
 import { convertFromCelsius, type TemperatureUnit } from '../temperature';
+import { PHASES } from './profile';
 import { TARGET_FIELDS, type ProfileValues, type TargetField } from './profileValues';
 
 interface Limits {

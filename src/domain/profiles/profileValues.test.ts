@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
 import { Formatter } from '../formatter';
-import { PHASES } from '../profile';
 import { TEMPERATURE_UNITS, type TemperatureUnit } from '../temperature';
 import { getImpliedVpds, VPD_INPUT_FIELDS } from './impliedVpd';
 import { getLightMinutes } from './lighting';
+import { PHASES } from './profile';
 import { createProfileSchema } from './profileSchema';
 import { TARGET_FIELDS, toProfileDraft, toProfileValues } from './profileValues';
 import { PROFILE_TEMPLATES } from './templates';

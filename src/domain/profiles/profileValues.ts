@@ -2,9 +2,9 @@ import isEqual from 'fast-deep-equal';
 
 import type { Formatter } from '../formatter';
 import { parseDecimal, roundTo } from '../number';
-import type { LightScheduleEntry, Phase, ProfileDraft } from '../profile';
 import { convertFromCelsius, convertToCelsius } from '../temperature';
 import type { TimeOfDay } from '../timeWindow';
+import type { LightScheduleEntry, Phase, ProfileDraft } from './profile';
 import { LIGHT_INDEXES } from './templates';
 
 export const TARGET_FIELDS = [

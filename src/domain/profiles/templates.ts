@@ -1,4 +1,4 @@
-import type { LightScheduleEntry, Phase, ProfileDraft } from '../profile';
+import type { LightScheduleEntry, Phase, ProfileDraft } from './profile';
 
 export const LIGHT_INDEXES = [1, 2, 3, 4];
 

@@ -1,6 +1,6 @@
-import type { RuleDraft } from '../rule';
 import { MINUTES_PER_DAY } from '../time';
 import { createTimeWindow, type TimeWindow } from '../timeWindow';
+import type { RuleDraft } from './rule';
 
 export type ActiveHours = Pick<RuleDraft, 'activeFrom' | 'activeTo'>;
 

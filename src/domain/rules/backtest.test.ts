@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { createRule } from '../../../test/support/ruleFixtures';
 import { createMinuteRange, createRegularSeries, createSeries } from '../../../test/support/series';
 import { createHistory } from '../history/history';
-import type { Rule } from '../rule';
-import type { Series } from '../series';
+import type { Series } from '../history/series';
 import { MINUTE_MS } from '../time';
 import { mergeCloseRuns, runBacktest } from './backtest';
+import type { Rule } from './rule';
 
 /** Returns `[startMinute, endMinute]` pairs for a rule whose condition is humidity > 70. */
 function getRuns(overrides: Partial<Rule>, series: Series, endMinute: number, timeZone = 'UTC') {

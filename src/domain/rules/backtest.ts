@@ -1,9 +1,9 @@
 import type { History } from '../history/history';
-import { createRuleState, evaluateRule, type EvaluatedRule } from '../ruleEvaluation';
 import { SECOND_MS, type TimeRange } from '../time';
 import { mergeRanges } from '../timeRanges';
 import { getWindowPeriods } from '../timeWindow';
 import { getActiveWindow, type ActiveHours } from './activeHours';
+import { createRuleState, evaluateRule, type EvaluatedRule } from './ruleEvaluation';
 
 /** The controller evaluates far more often than it logs, so each sample is replayed at this interval. */
 const REPLAY_STEP_MS = 10 * SECOND_MS;

@@ -1,8 +1,8 @@
 import { createRule } from '../../../test/support/ruleFixtures';
 import type { Channel } from '../channel';
-import type { Rule } from '../rule';
 import { MINUTE_MS } from '../time';
 import { findDrivingRule } from './drivingRule';
+import type { Rule } from './rule';
 
 const FAN: Channel = {
   id: 'fan1',

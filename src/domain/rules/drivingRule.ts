@@ -1,7 +1,7 @@
 import type { Channel } from '../channel';
-import type { Rule } from '../rule';
 import { MINUTE_MS } from '../time';
-import { isTurningOn } from './ruleAction';
+import { isTurningOn } from './partialRule';
+import type { Rule } from './rule';
 
 function matchesChannel(rule: Rule, { id, on, level }: Channel): boolean {
   const matchesLevel = rule.action !== 'SetLevel' || !on || rule.level === level;

@@ -1,6 +1,6 @@
 import type { Channel } from '../channel';
-import type { RuleDraft } from '../rule';
 import type { Sensor } from '../sensor';
+import type { RuleDraft } from './rule';
 
 export type RuleSensor = Omit<Sensor, 'value' | 'updatedAtMs'>;
 export type RuleChannel = Pick<Channel, 'id' | 'kind' | 'label' | 'dimmable'>;

@@ -1,4 +1,4 @@
-import type { RuleDraft } from '../rule';
+import type { RuleDraft } from './rule';
 
 export type RuleNumberField = 'threshold' | 'holdSec' | 'level' | 'durationMin' | 'cooldownMin';
 
@@ -7,4 +7,9 @@ export type PartialRule = Omit<RuleDraft, RuleNumberField> & Partial<Pick<RuleDr
 
 export function hasAllNumbers(rule: PartialRule): rule is RuleDraft {
   return ![rule.threshold, rule.holdSec, rule.level, rule.durationMin, rule.cooldownMin].includes(undefined);
+}
+
+/** Returns whether the channel is on while the rule runs. */
+export function isTurningOn({ action, level }: Pick<PartialRule, 'action' | 'level'>): boolean {
+  return action === 'SetLevel' ? level !== 0 : action === 'On';
 }

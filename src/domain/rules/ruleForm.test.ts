@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { createFormatter, createRule, EQUIPMENT } from '../../../test/support/ruleFixtures';
-import type { Rule } from '../rule';
 import { TEMPERATURE_UNITS, type TemperatureUnit } from '../temperature';
 import { hasAllNumbers } from './partialRule';
+import type { Rule } from './rule';
 import {
   createRuleFormValues,
   getThresholdTextForSensor,

@@ -1,9 +1,9 @@
 import type { Formatter } from '../formatter';
 import { parseDecimal } from '../number';
-import type { RuleDraft } from '../rule';
 import { findNumberError } from '../fieldSchemas';
 import { findRuleSensor, type Equipment, type RuleSensor } from './equipment';
 import type { PartialRule, RuleNumberField } from './partialRule';
+import type { RuleDraft } from './rule';
 import {
   getThresholdLimits,
   THRESHOLD_DECIMAL_COUNT,

@@ -1,9 +1,9 @@
 import * as yup from 'yup';
 
 import { createNameSchema } from '../fieldSchemas';
-import { RULE_ACTIONS, RULE_OPERATORS } from '../rule';
 import { findRuleChannel } from './equipment';
 import type { RuleNumberField } from './partialRule';
+import { RULE_ACTIONS, RULE_OPERATORS } from './rule';
 import { findRuleNumberError, type RuleFormContext, type RuleFormValues } from './ruleForm';
 
 const ACTIVE_HOURS_MESSAGE = 'Set both times, or clear both.';

@@ -1,7 +1,7 @@
 import { formatDuration, type Formatter } from '../formatter';
-import type { RuleOperator } from '../rule';
 import { findRuleChannel, findRuleSensor, type Equipment, type RuleSensor } from './equipment';
 import type { PartialRule } from './partialRule';
+import type { RuleOperator } from './rule';
 import { THRESHOLD_DECIMAL_COUNT, toDisplayThreshold } from './threshold';
 
 /** A plain string is unemphasized text. */

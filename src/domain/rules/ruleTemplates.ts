@@ -1,6 +1,6 @@
-import type { ProfileDraft } from '../profile';
+import type { ProfileDraft } from '../profiles/profile';
+import { getTargetRange } from '../profiles/targets';
 import type { SensorType } from '../sensor';
-import { getTargetRange } from '../targets';
 import type { RuleChannel, RuleSensor } from './equipment';
 import type { PartialRule } from './partialRule';
 import { toStoredThreshold } from './threshold';

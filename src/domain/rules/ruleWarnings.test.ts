@@ -1,7 +1,7 @@
 import { createLightSchedule, MAIN_TENT } from '../../../dev/simulator/definitions';
 import { createRule, EQUIPMENT } from '../../../test/support/ruleFixtures';
-import type { Rule } from '../rule';
 import { findRuleChannel } from './equipment';
+import type { Rule } from './rule';
 import { findRuleWarnings } from './ruleWarnings';
 
 const NIGHT_PROFILE = { ...MAIN_TENT.profiles[0]!, lightSchedule: createLightSchedule('18:00', '10:00', 80) };

@@ -1,12 +1,11 @@
-import { getLightWindows } from '../lightSchedule';
-import type { ProfileDraft } from '../profile';
-import type { RuleDraft } from '../rule';
+import { getLightWindows } from '../profiles/lightSchedule';
+import type { ProfileDraft } from '../profiles/profile';
 import { MINUTES_PER_DAY } from '../time';
 import { getCoveredMinutes, toTimeOfDay, type TimeWindow } from '../timeWindow';
 import { getActiveWindow, WHOLE_DAY, type ActiveHours } from './activeHours';
 import type { RuleChannel } from './equipment';
-import type { PartialRule } from './partialRule';
-import { isTurningOn } from './ruleAction';
+import { isTurningOn, type PartialRule } from './partialRule';
+import type { RuleDraft } from './rule';
 
 export type RuleWarning =
   | { kind: 'sharedChannel'; ruleNames: string[] }

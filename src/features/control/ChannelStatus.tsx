@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Channel } from '../../domain/channel';
-import { getLightWindows, isDayPeriod } from '../../domain/lightSchedule';
 import { describeOverrideEnd } from '../../domain/override';
+import { getLightWindows, isDayPeriod } from '../../domain/profiles/lightSchedule';
 import { findDrivingRule } from '../../domain/rules/drivingRule';
 import { SECOND_MS } from '../../domain/time';
 import { getNextWindowChangeMs } from '../../domain/timeWindow';

@@ -1,7 +1,7 @@
 import type { Channel } from '../../domain/channel';
-import { getLightWindows, isDayPeriod } from '../../domain/lightSchedule';
 import type { ChannelOutput } from '../../domain/override';
-import type { Profile } from '../../domain/profile';
+import { getLightWindows, isDayPeriod } from '../../domain/profiles/lightSchedule';
+import type { Profile } from '../../domain/profiles/profile';
 import { MINUTE_MS } from '../../domain/time';
 import { getNextWindowChangeMs } from '../../domain/timeWindow';
 

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatDuration, type Formatter } from '../../domain/formatter';
-import { getLightWindows, isDayPeriod } from '../../domain/lightSchedule';
-import { getPhaseDay } from '../../domain/phaseDay';
-import type { Profile } from '../../domain/profile';
+import { getLightWindows, isDayPeriod } from '../../domain/profiles/lightSchedule';
+import { getPhaseDay } from '../../domain/profiles/phaseDay';
+import type { Profile } from '../../domain/profiles/profile';
 import { getMinuteOfDay, MINUTE_MS, SECOND_MS } from '../../domain/time';
 import { getCoveredMinutes, getNextWindowChangeMs } from '../../domain/timeWindow';
 import { useController, useFormatter } from '../../state/ControllerScope';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import type { Profile } from '../../domain/profiles/profile';
+import { observeActiveProfile } from '../../domain/profiles/profileObservation';
 
-import type { Profile } from '../../domain/profile';
-import { observeActiveProfile } from '../../domain/profileObservation';
 import { getIsoDate, type IsoDate } from '../../domain/time';
 import { usePlatformServices } from '../../platform/PlatformServicesContext';
 import { useAppRuntime } from '../../state/AppRuntimeContext';

@@ -4,7 +4,7 @@ import { useCallback, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { POLL_INTERVAL_MS } from '../../domain/connection';
-import { isDayPeriod } from '../../domain/lightSchedule';
+import { isDayPeriod } from '../../domain/profiles/lightSchedule';
 import { useController, useFormatter, useSession } from '../../state/ControllerScope';
 import { useLiveState, useReadings } from '../../state/liveHooks';
 import { useActiveProfile } from '../../state/queries/profiles';

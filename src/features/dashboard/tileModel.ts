@@ -1,8 +1,8 @@
 import { formatAge, roundToDisplayPrecision, type Formatter } from '../../domain/formatter';
-import type { Profile } from '../../domain/profile';
+import type { Profile } from '../../domain/profiles/profile';
+import { getRangePosition, getTargetRange, type TargetRange } from '../../domain/profiles/targets';
 import { isOutdated, type Reading } from '../../domain/reading';
 import { getValidValue, isPpfdSensor, type Sensor, type SensorType } from '../../domain/sensor';
-import { getRangePosition, getTargetRange, type TargetRange } from '../../domain/targets';
 import { HOUR_MS } from '../../domain/time';
 import { findBaseline, getTrend, type Sample, type Trend } from '../../domain/trend';
 import { calculateVpd } from '../../domain/vpd';

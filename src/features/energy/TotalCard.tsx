@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { EnergyPriceSheet } from '../../components/EnergyPriceSheet';
 
 import type { EnergySummary } from '../../domain/energy/summary';
 import { isPartial } from '../../domain/energy/usage';
 import { useSettings } from '../../state/AppRuntimeContext';
 import { useFormatter } from '../../state/ControllerScope';
-import { EnergyPriceSheet } from '../../state/settings/EnergyPriceSheet';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';

@@ -2,10 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatAge, roundToDisplayPrecision, type Formatter } from '../../domain/formatter';
-import { isDayPeriod } from '../../domain/lightSchedule';
+import { isDayPeriod } from '../../domain/profiles/lightSchedule';
+import {
+  getRangePosition,
+  getTargetRange,
+  type RangePosition,
+  type TargetRange,
+} from '../../domain/profiles/targets';
 import { isOutdated, type Reading } from '../../domain/reading';
 import { isFaultyValue } from '../../domain/sensor';
-import { getRangePosition, getTargetRange, type RangePosition, type TargetRange } from '../../domain/targets';
 import { SECOND_MS } from '../../domain/time';
 import { useFormatter } from '../../state/ControllerScope';
 import { useScoringBasis } from '../../state/history/useScoringBasis';

@@ -1,8 +1,8 @@
 import { roundToDisplayPrecision, type Formatter } from '../../domain/formatter';
 import { getHumidityRange } from '../../domain/insights/vpdAdvice';
 import { clampNumber } from '../../domain/number';
+import { getRangePosition } from '../../domain/profiles/targets';
 import type { ValueRange } from '../../domain/sensor';
-import { getRangePosition } from '../../domain/targets';
 import { calculateVpd } from '../../domain/vpd';
 
 export interface Air {

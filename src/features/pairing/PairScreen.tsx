@@ -6,8 +6,8 @@ import { useForm } from 'react-hook-form';
 
 import { formatAddress, isUnencryptedPublicAddress } from '../../domain/address';
 import type { ControllerAddress } from '../../domain/controller';
+import { createUniqueName } from '../../domain/defaultName';
 import { useAppRuntime, useSavedControllers } from '../../state/AppRuntimeContext';
-import { createUniqueName } from '../../state/pairing/defaultName';
 import { usePairing, type PairingTarget } from '../../state/pairing/usePairing';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

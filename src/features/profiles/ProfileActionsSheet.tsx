@@ -3,11 +3,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { DeleteRecordSheet } from '../../components/records/DeleteRecordSheet';
+import type { Profile } from '../../domain/profiles/profile';
 
-import type { Profile } from '../../domain/profile';
 import { useSavedControllers } from '../../state/AppRuntimeContext';
 import { useController } from '../../state/ControllerScope';
-import { DeleteRecordSheet } from '../../state/records/DeleteRecordSheet';
 import { PROFILE_TYPE } from '../../state/records/recordTypes';
 import { ListRow } from '../../ui/ListRow';
 import { OptionSheet } from '../../ui/OptionSheet';

@@ -1,9 +1,9 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { getLightWindows } from '../../domain/profiles/lightSchedule';
+import type { Profile } from '../../domain/profiles/profile';
 
-import { getLightWindows } from '../../domain/lightSchedule';
-import type { Profile } from '../../domain/profile';
 import { useFormatter } from '../../state/ControllerScope';
 import { PHASE_APPEARANCE } from '../../ui/appearance';
 import { Button } from '../../ui/Button';

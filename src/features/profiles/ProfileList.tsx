@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { RecordListStatus } from '../../components/records/RecordListStatus';
+import type { Profile } from '../../domain/profiles/profile';
 
-import type { Profile } from '../../domain/profile';
 import { useSession } from '../../state/ControllerScope';
 import { useCanRequest } from '../../state/liveHooks';
 import { useProfiles } from '../../state/queries/profiles';
-import { RecordListStatus } from '../../state/records/RecordListStatus';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { PHASES } from '../../domain/profiles/profile';
 
-import { PHASES } from '../../domain/profile';
 import { PROFILE_TEMPLATES } from '../../domain/profiles/templates';
 import { useFormatter } from '../../state/ControllerScope';
 import { PHASE_APPEARANCE } from '../../ui/appearance';

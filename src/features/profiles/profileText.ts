@@ -1,8 +1,8 @@
 import type { Channel } from '../../domain/channel';
 import { formatDuration, type Formatter } from '../../domain/formatter';
-import { getLightWindows } from '../../domain/lightSchedule';
-import type { LightScheduleEntry, ProfileDraft } from '../../domain/profile';
 import { findLight, getLightMinutes } from '../../domain/profiles/lighting';
+import { getLightWindows } from '../../domain/profiles/lightSchedule';
+import type { LightScheduleEntry, ProfileDraft } from '../../domain/profiles/profile';
 import type { SensorType } from '../../domain/sensor';
 import { MINUTES_PER_DAY } from '../../domain/time';
 import { mergeWindows, toTimeOfDay } from '../../domain/timeWindow';

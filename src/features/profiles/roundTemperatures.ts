@@ -1,5 +1,5 @@
 import { roundTo } from '../../domain/number';
-import type { ProfileDraft } from '../../domain/profile';
+import type { ProfileDraft } from '../../domain/profiles/profile';
 import { convertFromCelsius, convertToCelsius, type TemperatureUnit } from '../../domain/temperature';
 
 /** Returns `template` with temperature targets that are whole degrees in `unit`, stored as °C with two decimals. */

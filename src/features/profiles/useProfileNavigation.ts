@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { createUniqueName } from '../../domain/defaultName';
+import type { Profile, ProfileDraft } from '../../domain/profiles/profile';
 
-import type { Profile, ProfileDraft } from '../../domain/profile';
 import { useController } from '../../state/ControllerScope';
-import { createUniqueName } from '../../state/pairing/defaultName';
 import { useProfiles } from '../../state/queries/profiles';
 import { PROFILE_TYPE } from '../../state/records/recordTypes';
 

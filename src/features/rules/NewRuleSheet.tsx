@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
+import { createUniqueName } from '../../domain/defaultName';
 
 import type { PartialRule } from '../../domain/rules/partialRule';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../domain/rules/ruleTemplates';
 import { useController } from '../../state/ControllerScope';
 import { useReadings } from '../../state/liveHooks';
-import { createUniqueName } from '../../state/pairing/defaultName';
 import { useActiveProfile } from '../../state/queries/profiles';
 import { SENSOR_APPEARANCE } from '../../ui/appearance';
 import { ListRow } from '../../ui/ListRow';

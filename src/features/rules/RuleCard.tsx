@@ -4,8 +4,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isReachable } from '../../domain/connection';
-import type { Rule } from '../../domain/rule';
 import { findRuleChannel, findRuleSensor, type Equipment } from '../../domain/rules/equipment';
+import type { Rule } from '../../domain/rules/rule';
 import { useController, useFormatter } from '../../state/ControllerScope';
 import { useLiveState } from '../../state/liveHooks';
 import { RULE_TYPE } from '../../state/records/recordTypes';

@@ -3,12 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RecordListStatus } from '../../components/records/RecordListStatus';
 
 import { MINUTE_MS } from '../../domain/time';
 import { useSession } from '../../state/ControllerScope';
 import { useCanRequest, useLiveState } from '../../state/liveHooks';
 import { usePolledRules } from '../../state/queries/rules';
-import { RecordListStatus } from '../../state/records/RecordListStatus';
 import { useNow } from '../../state/useNow';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { usePlatformServices } from '../../platform/PlatformServicesContext';
 import { useSettings } from '../../state/AppRuntimeContext';
-import { useSaveSettings } from '../../state/settings/useSaveSettings';
+import { useSaveSettings } from '../../state/useSaveSettings';
 import { ListRow } from '../../ui/ListRow';
 import { SearchScreen } from '../../ui/SearchScreen';
 import { findCurrencyCodes, getCurrencyName } from './currencies';

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Coins from 'lucide-react-native/icons/coins';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactElement } from 'react';
+import { EnergyPriceSheet } from '../../components/EnergyPriceSheet';
 
 import { formatPrice } from '../../domain/energy/price';
 import { useSettings } from '../../state/AppRuntimeContext';
 import { useZoneFormatter } from '../../state/ControllerScope';
-import { EnergyPriceSheet } from '../../state/settings/EnergyPriceSheet';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';

@@ -9,7 +9,7 @@ import { OVERRIDE_MINUTES } from '../../domain/channel';
 import { formatDuration } from '../../domain/formatter';
 import { TEMPERATURE_UNITS } from '../../domain/temperature';
 import { useSavedControllers, useSettings } from '../../state/AppRuntimeContext';
-import { useSaveSettings } from '../../state/settings/useSaveSettings';
+import { useSaveSettings } from '../../state/useSaveSettings';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { ListRow } from '../../ui/ListRow';

@@ -1,8 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { joinSeries, sliceSeries, type Series } from '../../domain/history/series';
 
-import { joinSeries, sliceSeries } from '../../domain/history/seriesOperations';
 import type { Sensor } from '../../domain/sensor';
-import type { Series } from '../../domain/series';
 import { DAY_MS, MINUTE_MS, type TimeRange } from '../../domain/time';
 import type { ControllerSession } from '../session/controllerSession';
 

@@ -1,9 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { RequestError } from '../../api/requestError';
-import { sliceSeries } from '../../domain/history/seriesOperations';
+import { sliceSeries, type Series } from '../../domain/history/series';
 import type { Reading } from '../../domain/reading';
-import type { Series } from '../../domain/series';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type TimeRange } from '../../domain/time';
 import type { ControllerSession } from '../session/controllerSession';
 import { HistoryDayCache } from './historyDays';

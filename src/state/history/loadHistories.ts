@@ -1,6 +1,6 @@
 import { getRequestFailure, isConnectionFailure, type RequestFailure } from '../../api/requestError';
 import { createHistory, type History } from '../../domain/history/history';
-import { joinSeries } from '../../domain/history/seriesOperations';
+import { joinSeries } from '../../domain/history/series';
 import { calculateVpdHistory } from '../../domain/history/vpdHistory';
 import type { Reading } from '../../domain/reading';
 import type { Sensor } from '../../domain/sensor';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { isReachable } from '../../domain/connection';
 import { createReport, type Report } from '../../domain/insights/report';
-import { observeActiveProfile } from '../../domain/profileObservation';
+import { observeActiveProfile } from '../../domain/profiles/profileObservation';
 import type { Reading } from '../../domain/reading';
 import { MINUTE_MS } from '../../domain/time';
 import { useController } from '../ControllerScope';

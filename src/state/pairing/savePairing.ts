@@ -9,9 +9,9 @@ import {
   type Location,
   type SavedController,
 } from '../../domain/controller';
+import { createSerialName, createUniqueName } from '../../domain/defaultName';
 import type { AppRuntime } from '../appRuntime';
 import { findController, setActiveController } from '../controllersStore';
-import { createSerialName, createUniqueName } from './defaultName';
 
 /** Identifies the home or remote address of a saved controller. */
 export interface AddressSlot {

@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import type { EnergyRecord } from '../../domain/energy/energyRecord';
 
 import { getDateRange, MAX_PERIOD_DAY_COUNT } from '../../domain/energy/period';
-import type { EnergyRecord } from '../../domain/energyRecord';
 import { MINUTE_MS, type IsoDate } from '../../domain/time';
 import { useSession } from '../ControllerScope';
 import { useCanRequest } from '../liveHooks';

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Profile } from '../../domain/profiles/profile';
 
-import type { Profile } from '../../domain/profile';
 import { MINUTE_MS } from '../../domain/time';
 import { useSession } from '../ControllerScope';
 import { useCanRequest } from '../liveHooks';

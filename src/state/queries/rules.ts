@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { POLL_INTERVAL_MS } from '../../domain/connection';
-import type { Rule } from '../../domain/rule';
+import type { Rule } from '../../domain/rules/rule';
 import { MINUTE_MS } from '../../domain/time';
 import { useSession } from '../ControllerScope';
 import { useCanRequest } from '../liveHooks';

@@ -1,6 +1,6 @@
 import type { ControllerClient, RecordCollection } from '../../api/controllerClient';
-import type { Profile, ProfileDraft } from '../../domain/profile';
-import type { Rule, RuleDraft } from '../../domain/rule';
+import type { Profile, ProfileDraft } from '../../domain/profiles/profile';
+import type { Rule, RuleDraft } from '../../domain/rules/rule';
 import type { ListQueryOptions } from '../queries/listQueryOptions';
 import { getProfilesQuery } from '../queries/profiles';
 import { getRulesQuery } from '../queries/rules';

@@ -1,12 +1,12 @@
 import * as yup from 'yup';
 
 import { CHANNEL_KINDS, CHANNEL_MODES } from '../../domain/channel';
-import type { EnergyRecord } from '../../domain/energyRecord';
+import type { EnergyRecord } from '../../domain/energy/energyRecord';
 import type { ChartPoint } from '../../domain/history/downsample';
 import type { HistorySummary } from '../../domain/history/summary';
 import type { Visit } from '../../domain/insights/visit';
-import { PHASES, type Profile } from '../../domain/profile';
-import { RULE_ACTIONS, RULE_OPERATORS, type Rule } from '../../domain/rule';
+import { PHASES, type Profile } from '../../domain/profiles/profile';
+import { RULE_ACTIONS, RULE_OPERATORS, type Rule } from '../../domain/rules/rule';
 import { SENSOR_TYPES } from '../../domain/sensor';
 import { ISO_DATE_PATTERN } from '../../domain/time';
 import { TIME_OF_DAY_PATTERN } from '../../domain/timeWindow';

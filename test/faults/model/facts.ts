@@ -1,6 +1,6 @@
 import type { Channel } from '../../../src/domain/channel';
-import type { Profile } from '../../../src/domain/profile';
-import type { RuleDraft } from '../../../src/domain/rule';
+import type { Profile } from '../../../src/domain/profiles/profile';
+import type { RuleDraft } from '../../../src/domain/rules/rule';
 
 /** Comparable values by subject, such as `channel light1`. The app's and the simulator's records give the same. */
 export type Facts = Map<string, string>;

@@ -1,4 +1,4 @@
-import type { Profile, ProfileDraft } from '../../../src/domain/profile';
+import type { Profile, ProfileDraft } from '../../../src/domain/profiles/profile';
 import { applyProfile } from '../../../src/features/profiles/apply/applyProfile';
 import type { RecordGateway } from '../../../src/state/records/recordGateway';
 import type { SaveResult } from '../../../src/state/records/writeResult';

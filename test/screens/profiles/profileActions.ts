@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Simulator } from '../../../dev/simulator/simulator';
-import type { Profile } from '../../../src/domain/profile';
+import type { Profile } from '../../../src/domain/profiles/profile';
 import { renderApp, type RenderOptions, type TestApp } from '../../support/renderApp';
 import { enterText, openTab, pressButton } from '../../support/userActions';
 

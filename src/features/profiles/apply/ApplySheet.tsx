@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import type { Profile } from '../../../domain/profiles/profile';
 
-import type { Profile } from '../../../domain/profile';
 import { useSession } from '../../../state/ControllerScope';
 import { useProfiles } from '../../../state/queries/profiles';
 import { PROFILE_TYPE } from '../../../state/records/recordTypes';

@@ -1,8 +1,8 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
 
-import type { LightScheduleEntry } from '../../../domain/profile';
 import { getImmediateLightChanges, type LightChange } from '../../../domain/profiles/applyEffects';
+import type { LightScheduleEntry } from '../../../domain/profiles/profile';
 import { SECOND_MS } from '../../../domain/time';
 import { useController } from '../../../state/ControllerScope';
 import { useLiveState } from '../../../state/liveHooks';

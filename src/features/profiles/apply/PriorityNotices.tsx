@@ -3,9 +3,9 @@ import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Channel } from '../../../domain/channel';
-import type { Profile } from '../../../domain/profile';
-import type { Rule } from '../../../domain/rule';
+import type { Profile } from '../../../domain/profiles/profile';
 import { findDrivingRule } from '../../../domain/rules/drivingRule';
+import type { Rule } from '../../../domain/rules/rule';
 import { canLightDarkPeriod } from '../../../domain/rules/ruleWarnings';
 import { MINUTE_MS } from '../../../domain/time';
 import { useFormatter } from '../../../state/ControllerScope';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatDuration, type Formatter } from '../../../domain/formatter';
-import type { Profile } from '../../../domain/profile';
 import { getLightMinutes } from '../../../domain/profiles/lighting';
+import type { Profile } from '../../../domain/profiles/profile';
 import { useFormatter } from '../../../state/ControllerScope';
 import { Row } from '../../../ui/Row';
 import { Stack } from '../../../ui/Stack';

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import type { ControllerClient } from '../../../api/controllerClient';
-import type { Profile, ProfileDraft } from '../../../domain/profile';
+import type { Profile, ProfileDraft } from '../../../domain/profiles/profile';
 import type { RecordGateway } from '../../../state/records/recordGateway';
 import { PROFILE_TYPE } from '../../../state/records/recordTypes';
 import type { WriteResult } from '../../../state/records/writeResult';

@@ -1,8 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { RecordEditor } from '../../../components/records/RecordEditor';
+import { PHASES, type Profile, type ProfileDraft } from '../../../domain/profiles/profile';
 
-import { PHASES, type Profile, type ProfileDraft } from '../../../domain/profile';
 import {
   createProfileSchema,
   findDependentField,
@@ -11,7 +12,6 @@ import {
 import { toProfileDraft, toProfileValues, type ProfileValues } from '../../../domain/profiles/profileValues';
 import { useController, useFormatter } from '../../../state/ControllerScope';
 import { useActiveProfile } from '../../../state/queries/profiles';
-import { RecordEditor } from '../../../state/records/RecordEditor';
 import { PROFILE_TYPE } from '../../../state/records/recordTypes';
 import { useRecordForm } from '../../../state/records/useRecordForm';
 import { Card } from '../../../ui/Card';

@@ -3,8 +3,8 @@ import type { Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { formatDuration } from '../../../domain/formatter';
-import { getLightWindows } from '../../../domain/lightSchedule';
 import { getLightMinutes } from '../../../domain/profiles/lighting';
+import { getLightWindows } from '../../../domain/profiles/lightSchedule';
 import type { ProfileValues } from '../../../domain/profiles/profileValues';
 import { MINUTES_PER_DAY } from '../../../domain/time';
 import { useFormatter } from '../../../state/ControllerScope';

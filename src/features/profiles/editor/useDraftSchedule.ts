@@ -1,6 +1,6 @@
 import { useWatch, type Control } from 'react-hook-form';
+import type { LightScheduleEntry } from '../../../domain/profiles/profile';
 
-import type { LightScheduleEntry } from '../../../domain/profile';
 import { parseLevel } from '../../../domain/profiles/profileSchema';
 import { getEffectiveLights, type ProfileValues } from '../../../domain/profiles/profileValues';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { RuleAction } from '../../../domain/rule';
 import { findRuleChannel } from '../../../domain/rules/equipment';
+import type { RuleAction } from '../../../domain/rules/rule';
 import { getRunLimitsForAction } from '../../../domain/rules/runLimits';
 import { Card } from '../../../ui/Card';
 import { FieldRow } from '../../../ui/FieldRow';

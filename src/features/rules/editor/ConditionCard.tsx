@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import type { RuleOperator } from '../../../domain/rule';
 import { findRuleSensor } from '../../../domain/rules/equipment';
+import type { RuleOperator } from '../../../domain/rules/rule';
 import { getThresholdTextForSensor } from '../../../domain/rules/ruleForm';
 import { getThresholdLimits } from '../../../domain/rules/threshold';
 import { Card } from '../../../ui/Card';

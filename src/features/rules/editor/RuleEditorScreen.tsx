@@ -1,9 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { RecordEditor } from '../../../components/records/RecordEditor';
 
-import type { Rule, RuleDraft } from '../../../domain/rule';
 import { hasAllNumbers, type PartialRule } from '../../../domain/rules/partialRule';
+import type { Rule, RuleDraft } from '../../../domain/rules/rule';
 import { createRuleFormValues, readRuleForm, type RuleFormValues } from '../../../domain/rules/ruleForm';
 import {
   createRuleFormSchema,
@@ -11,7 +12,6 @@ import {
   findErrorField,
 } from '../../../domain/rules/ruleFormSchema';
 import { useFormatter } from '../../../state/ControllerScope';
-import { RecordEditor } from '../../../state/records/RecordEditor';
 import { RULE_TYPE } from '../../../state/records/recordTypes';
 import { useRecordForm } from '../../../state/records/useRecordForm';
 import { BacktestCard } from '../backtest/BacktestCard';

@@ -1,4 +1,4 @@
-import { DAY_MS, getIsoDate, type IsoDate } from './time';
+import { DAY_MS, getIsoDate, type IsoDate } from '../time';
 
 /** Returns 1 on `startDate`, and counts calendar days in `timeZone` from there. */
 export function getPhaseDay(startDate: IsoDate, nowMs: number, timeZone: string): number {

@@ -1,5 +1,10 @@
-import type { Series } from '../series';
 import type { TimeRange } from '../time';
+
+/** Samples as parallel arrays, sorted by strictly increasing time. Every value is finite. */
+export interface Series {
+  timesMs: Float64Array;
+  values: Float64Array;
+}
 
 /** Returns the index of the first time at or after `timeMs`, or the length of `timesMs` if there is none. */
 export function findFirstIndexFrom(timesMs: ArrayLike<number>, timeMs: number): number {

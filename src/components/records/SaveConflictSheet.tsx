@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import type { SaveConflict } from '../../state/records/writeResult';
 
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { OptionSheet } from '../../ui/OptionSheet';
-import type { SaveConflict } from './writeResult';
 
 const CHOICES = [
   { value: 'save', label: 'Save my version', description: 'Replaces the other changes.' },

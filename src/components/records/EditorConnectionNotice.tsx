@@ -1,11 +1,11 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { isDisconnected } from '../../domain/connection';
+import { useController } from '../../state/ControllerScope';
+import { useLiveState } from '../../state/liveHooks';
+import { useOpenPairScreen } from '../../state/useOpenPairScreen';
 
 import { Notice } from '../../ui/Notice';
-import { useController } from '../ControllerScope';
-import { useLiveState } from '../liveHooks';
-import { useOpenPairScreen } from '../useOpenPairScreen';
 
 /** Warns that saving will fail. Renders nothing while it can succeed. */
 export function EditorConnectionNotice(): ReactNode {

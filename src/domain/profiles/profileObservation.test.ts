@@ -1,4 +1,4 @@
-import { createProfileDraft } from '../../test/support/liveRecords';
+import { createProfileDraft } from '../../../test/support/liveRecords';
 import type { LightScheduleEntry, ProfileDraft } from './profile';
 import { observeActiveProfile } from './profileObservation';
 

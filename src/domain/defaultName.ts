@@ -1,4 +1,4 @@
-import { isSameName, MAX_NAME_LENGTH } from '../../domain/fieldSchemas';
+import { isSameName, MAX_NAME_LENGTH } from './fieldSchemas';
 
 const SERIAL_SUFFIX_LENGTH = 4;
 

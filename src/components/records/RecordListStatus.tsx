@@ -5,15 +5,15 @@ import type { ReactElement } from 'react';
 
 import { getRequestFailure } from '../../api/requestError';
 import { MINUTE_MS } from '../../domain/time';
+import { useFormatter } from '../../state/ControllerScope';
+import { describeFailure } from '../../state/describeFailure';
+import { useIsDisconnected } from '../../state/liveHooks';
+import { useNow } from '../../state/useNow';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useFormatter } from '../ControllerScope';
-import { describeFailure } from '../describeFailure';
-import { useIsDisconnected } from '../liveHooks';
-import { useNow } from '../useNow';
 
 const SKELETON_HEIGHT = 148;
 

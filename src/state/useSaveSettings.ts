@@ -1,6 +1,6 @@
-import { useAppRuntime } from '../AppRuntimeContext';
-import type { AppSettings } from '../settingsStore';
-import { useReportedSave } from '../useReportedSave';
+import { useAppRuntime } from './AppRuntimeContext';
+import type { AppSettings } from './settingsStore';
+import { useReportedSave } from './useReportedSave';
 
 /** Returns a function that stores `changes`, reports a failure, and tells whether it succeeded. */
 export function useSaveSettings(): (changes: Partial<AppSettings>) => Promise<boolean> {

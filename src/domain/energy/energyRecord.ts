@@ -1,4 +1,4 @@
-import type { IsoDate } from './time';
+import type { IsoDate } from '../time';
 
 export interface EnergyRecord {
   channelId: string;

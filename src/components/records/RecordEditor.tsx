@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import type { NamedDraft, StoredRecord } from '../../state/records/recordTypes';
+import { useRecordSave, type RecordSaveOptions } from '../../state/records/useRecordSave';
 
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
@@ -10,11 +12,9 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Stack } from '../../ui/Stack';
 import { DeleteRecordSheet } from './DeleteRecordSheet';
 import { EditorConnectionNotice } from './EditorConnectionNotice';
-import type { NamedDraft, StoredRecord } from './recordTypes';
 import { SaveConflictSheet } from './SaveConflictSheet';
 import { SaveErrorNotice } from './SaveErrorNotice';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
-import { useRecordSave, type RecordSaveOptions } from './useRecordSave';
 
 interface RecordEditorProps<
   Draft extends NamedDraft,

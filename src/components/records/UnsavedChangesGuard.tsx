@@ -1,11 +1,11 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+import { useAppRuntime } from '../../state/AppRuntimeContext';
+import { useController } from '../../state/ControllerScope';
+import { findController } from '../../state/controllersStore';
 
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
-import { useAppRuntime } from '../AppRuntimeContext';
-import { useController } from '../ControllerScope';
-import { findController } from '../controllersStore';
 
 interface UnsavedChangesGuardProps<Values extends FieldValues> {
   control: Control<Values>;

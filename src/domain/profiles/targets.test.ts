@@ -1,4 +1,4 @@
-import { createProfileDraft } from '../../test/support/liveRecords';
+import { createProfileDraft } from '../../../test/support/liveRecords';
 import { getRangePosition, getTargetRange } from './targets';
 
 describe('getTargetRange', () => {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
+import { MINUTE_MS } from '../time';
 
 import { RULE_OPERATORS } from './rule';
 import { createRuleState, evaluateRule, type EvaluatedRule } from './ruleEvaluation';
-import { MINUTE_MS } from './time';
 
 const BASE_RULE: EvaluatedRule = {
   operator: '>',

@@ -1,5 +1,5 @@
+import { MINUTE_MS, SECOND_MS } from '../time';
 import type { RuleDraft, RuleOperator } from './rule';
-import { MINUTE_MS, SECOND_MS } from './time';
 
 export type EvaluatedRule = Pick<
   RuleDraft,

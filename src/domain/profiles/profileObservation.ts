@@ -1,6 +1,6 @@
-import type { ProfileObservation } from './controller';
+import type { ProfileObservation } from '../controller';
+import { getIsoDate } from '../time';
 import type { ProfileDraft } from './profile';
-import { getIsoDate } from './time';
 
 function getTargetsSignature(profile: ProfileDraft): string {
   const schedule = profile.lightSchedule

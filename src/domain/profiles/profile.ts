@@ -1,4 +1,4 @@
-import type { TimeOfDay } from './timeWindow';
+import type { TimeOfDay } from '../timeWindow';
 
 export const PHASES = ['Seedling', 'Vegetative', 'Flowering', 'Drying', 'Custom'] as const;
 export type Phase = (typeof PHASES)[number];

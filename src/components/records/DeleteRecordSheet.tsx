@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import type { NamedDraft, RecordType, StoredRecord } from '../../state/records/recordTypes';
+import { useRecordWriter } from '../../state/records/useRecordWriter';
+import { useWriteStatus } from '../../state/records/useWriteStatus';
 
 import { Text } from '../../ui/Text';
 import { WriteSheet } from '../../ui/WriteSheet';
-import type { NamedDraft, RecordType, StoredRecord } from './recordTypes';
-import { useRecordWriter } from './useRecordWriter';
-import { useWriteStatus } from './useWriteStatus';
 
 interface DeleteRecordSheetProps<Draft extends NamedDraft, Item extends StoredRecord<Draft>> {
   type: RecordType<Draft, Item>;

@@ -1,6 +1,6 @@
-import { roundTo } from './number';
+import { roundTo } from '../number';
+import type { SensorType, ValueRange } from '../sensor';
 import type { ProfileDraft } from './profile';
-import type { SensorType, ValueRange } from './sensor';
 
 export interface TargetRange extends ValueRange {
   /** Null when the profile sets a minimum and a maximum instead of one value. */

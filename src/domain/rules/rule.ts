@@ -1,4 +1,4 @@
-import type { TimeOfDay } from './timeWindow';
+import type { TimeOfDay } from '../timeWindow';
 
 export const RULE_OPERATORS = ['>', '<', '>=', '<='] as const;
 export type RuleOperator = (typeof RULE_OPERATORS)[number];

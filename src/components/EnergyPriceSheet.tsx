@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-
-import { PRICE_DECIMAL_COUNT, PRICE_LIMITS } from '../../domain/energy/price';
-import { NumberSheet } from '../../ui/NumberSheet';
-import { useSettings } from '../AppRuntimeContext';
-import { useZoneFormatter } from '../ControllerScope';
-import { useSaveSettings } from './useSaveSettings';
+import { PRICE_DECIMAL_COUNT, PRICE_LIMITS } from '../domain/energy/price';
+import { useSettings } from '../state/AppRuntimeContext';
+import { useZoneFormatter } from '../state/ControllerScope';
+import { useSaveSettings } from '../state/useSaveSettings';
+import { NumberSheet } from '../ui/NumberSheet';
 
 /** Both Settings and Energy open it. */
 export function EnergyPriceSheet(props: { isOpen: boolean; onClose: () => void }): ReactElement {

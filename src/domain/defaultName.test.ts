@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { createNameSchema } from '../../domain/fieldSchemas';
 import { createSerialName, createUniqueName } from './defaultName';
+import { createNameSchema } from './fieldSchemas';
 
 describe('createSerialName', () => {
   it.each([

@@ -1,6 +1,6 @@
+import { getMinuteOfDay } from '../time';
+import { createTimeWindow, isWithinWindow, type TimeWindow } from '../timeWindow';
 import type { LightScheduleEntry } from './profile';
-import { getMinuteOfDay } from './time';
-import { createTimeWindow, isWithinWindow, type TimeWindow } from './timeWindow';
 
 /** Returns one window per entry with a level above 0. Their union is the day period. */
 export function getLightWindows(schedule: LightScheduleEntry[]): TimeWindow[] {
