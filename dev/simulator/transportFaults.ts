@@ -24,7 +24,7 @@ function matchesRoute({ method, path }: LoggedRequest, route: RouteMatcher): boo
   return typeof route === 'string' ? requestLine.includes(route) : route.test(requestLine);
 }
 
-function waitForever(): Promise<never> {
+export function waitForever(): Promise<never> {
   return new Promise(() => undefined);
 }
 

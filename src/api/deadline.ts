@@ -1,6 +1,6 @@
 import { RequestError, type RequestFailure } from './requestError';
 
-const REQUEST_TIMEOUT_MS = 4000;
+export const REQUEST_TIMEOUT_MS = 4000;
 
 /** Runs `task` with a signal that aborts after the request timeout, or when one of `parentSignals` aborts. */
 export async function runWithDeadline<Result>(

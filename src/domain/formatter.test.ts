@@ -1,18 +1,9 @@
 import fc from 'fast-check';
+import { createFormatter } from '../../test/support/createFormatter';
 
-import { formatAge, formatDuration, Formatter, type FormatterOptions } from './formatter';
+import { formatAge, formatDuration } from './formatter';
 import { parseDecimal } from './number';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
-
-function createFormatter(options: Partial<FormatterOptions> = {}) {
-  return new Formatter({
-    locale: 'en-GB',
-    uses24HourClock: true,
-    timeZone: 'America/Los_Angeles',
-    temperatureUnit: 'C',
-    ...options,
-  });
-}
 
 describe('numbers', () => {
   it.each([
@@ -57,30 +48,35 @@ describe('numbers', () => {
 });
 
 describe('times', () => {
+  const timeZone = 'America/Los_Angeles';
   const EVENING_MS = Date.parse('2026-05-21T03:30Z');
 
   it("shows a time in the formatter's zone", () => {
-    expect(createFormatter().formatTime(EVENING_MS)).toBe('20:30');
+    expect(createFormatter({ timeZone }).formatTime(EVENING_MS)).toBe('20:30');
   });
 
   it('follows a 12-hour setting in a 24-hour locale', () => {
-    expect(createFormatter({ uses24HourClock: false }).formatTime(EVENING_MS)).toMatch(/^8:30\spm$/);
+    expect(createFormatter({ timeZone, uses24HourClock: false }).formatTime(EVENING_MS)).toMatch(
+      /^8:30\spm$/,
+    );
   });
 
   it('does not convert a time of day to the zone', () => {
-    expect(createFormatter().formatTimeOfDay('00:00')).toBe('00:00');
+    expect(createFormatter({ timeZone }).formatTimeOfDay('00:00')).toBe('00:00');
   });
 
   it('does not shift a calendar date to the zone', () => {
-    expect(createFormatter().formatIsoDate('2026-05-20')).toBe('20 May');
+    expect(createFormatter({ timeZone }).formatIsoDate('2026-05-20')).toBe('20 May');
   });
 
   it('omits the date of a timestamp on the same local day', () => {
-    expect(createFormatter().formatTimestamp(EVENING_MS - 8 * HOUR_MS, EVENING_MS)).toBe('12:30');
+    expect(createFormatter({ timeZone }).formatTimestamp(EVENING_MS - 8 * HOUR_MS, EVENING_MS)).toBe('12:30');
   });
 
   it('adds the date of a timestamp on another local day', () => {
-    expect(createFormatter().formatTimestamp(EVENING_MS, EVENING_MS + 4 * HOUR_MS)).toBe('20 May, 20:30');
+    expect(createFormatter({ timeZone }).formatTimestamp(EVENING_MS, EVENING_MS + 4 * HOUR_MS)).toBe(
+      '20 May, 20:30',
+    );
   });
 });
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { createFormatter } from '../../test/support/createFormatter';
 
 import { createChannel } from '../../test/support/liveRecords';
-import { createFormatter } from '../../test/support/ruleFixtures';
 import { describeOverrideEnd, getOverrideMinutes } from './override';
 import { DAY_MS, MINUTE_MS } from './time';
 

@@ -7,6 +7,7 @@ import { MAIN_TENT } from '../../dev/simulator/definitions';
 import { startSimulatorServer } from '../../dev/simulator/server';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import type { AppSession } from '../browser/AppSession';
+import { pressButtons } from '../browser/pageActions';
 import { startHarness, type Harness } from '../browser/startHarness';
 
 const NEW_CONTROLLER = { ...MAIN_TENT, profiles: [], rules: [], historyDayCount: 0 };
@@ -19,12 +20,6 @@ before(async () => {
 });
 
 after(() => harness.close());
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).click();
-  }
-}
 
 async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();

@@ -1,8 +1,7 @@
+import { REQUEST_TIMEOUT_MS } from '../../src/api/deadline';
 import { getProfile, isEditorOpen, openNewProfileEditor } from '../screens/profiles/profileActions';
 import { advanceTime } from '../support/advanceTime';
 import { enterText, pressButton } from '../support/userActions';
-
-const TIMEOUT_MS = 4000;
 
 /** The first POST times out and arrives during the second, which has a new humidity and is lost. */
 async function saveTwiceWithLateFirstRequest() {
@@ -19,7 +18,7 @@ async function saveTwiceWithLateFirstRequest() {
   for (const humidity of ['51', '52']) {
     await enterText('Day humidity', humidity);
     await pressButton('Save');
-    await advanceTime(TIMEOUT_MS);
+    await advanceTime(REQUEST_TIMEOUT_MS);
   }
   simulator.faults.setInterceptor(null);
   return simulator;

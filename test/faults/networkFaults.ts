@@ -1,12 +1,9 @@
 import fc from 'fast-check';
 
 import type { LoggedRequest } from '../../dev/simulator/requestLog';
+import { waitForever } from '../../dev/simulator/transportFaults';
 
 type Respond = () => Promise<Response>;
-
-function waitForever(): Promise<never> {
-  return new Promise(() => undefined);
-}
 
 function resetConnection(): never {
   throw new Error('Connection reset');

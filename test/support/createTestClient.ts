@@ -3,11 +3,11 @@ import { createSimulatedNetwork } from '../../dev/simulator/network';
 import { createSimulator, type Simulator } from '../../dev/simulator/simulator';
 import type { ControllerClient } from '../../src/api/controllerClient';
 import { createHttpControllerClient } from '../../src/api/httpControllerClient';
-import { getSimulatorAddress } from './fixture';
+import { getSimulatorAddress, NOW_MS } from './fixture';
 
 /** Returns the production client, connected in process to a simulator, on fake timers. */
 export function createTestClient(definition = MAIN_TENT): { client: ControllerClient; simulator: Simulator } {
-  jest.useFakeTimers({ now: Date.parse('2026-05-20T14:02:00Z'), doNotFake: ['nextTick', 'queueMicrotask'] });
+  jest.useFakeTimers({ now: NOW_MS, doNotFake: ['nextTick', 'queueMicrotask'] });
   const simulator = createSimulator({ definition, timeZone: 'UTC' });
   const network = createSimulatedNetwork();
   const credentials = { address: getSimulatorAddress(0), token: simulator.issueToken() };

@@ -7,12 +7,15 @@ import type { ControllerAddress, SavedController } from '../../src/domain/contro
 import type { AppSettings } from '../../src/state/settingsStore';
 import { fillStorage } from './phoneStorage';
 
+/** The default start time. It is in the day period of every profile. */
+const NOW = '2026-05-20T14:02:00Z';
+export const NOW_MS = Date.parse(NOW);
+
 export interface FixtureOptions {
   /** One simulator each. The first is the active controller. */
   definitions?: ControllerDefinition[];
   /** False starts from a fresh install. */
   isPaired?: boolean;
-  /** The default is in the day period of every profile. */
   now?: string;
   /** Of the phone, the simulators and the saved controllers. */
   timeZone?: string;
@@ -32,12 +35,7 @@ export async function installFixture(
   network: SimulatedNetwork,
   options: FixtureOptions,
 ): Promise<[Simulator, ...Simulator[]]> {
-  const {
-    definitions = [MAIN_TENT],
-    isPaired = true,
-    now = '2026-05-20T14:02:00Z',
-    timeZone = 'UTC',
-  } = options;
+  const { definitions = [MAIN_TENT], isPaired = true, now = NOW, timeZone = 'UTC' } = options;
   jest.useFakeTimers({ now: Date.parse(now) });
   services.deviceSettings.region = { ...services.deviceSettings.region, timeZone };
 

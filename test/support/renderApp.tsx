@@ -7,6 +7,7 @@ import type { Simulator } from '../../dev/simulator/simulator';
 import { App } from '../../src/App';
 import type { SavedController } from '../../src/domain/controller';
 import type { LifecycleState } from '../../src/platform/device';
+import { NativeChartSurface } from '../../src/platform/native/NativeChartSurface';
 import { openControllersStore } from '../../src/state/controllersStore';
 import { advanceTime } from './advanceTime';
 import { installFixture, type FixtureOptions } from './fixture';
@@ -27,14 +28,23 @@ export interface TestApp {
 }
 
 export interface RenderOptions extends FixtureOptions {
+  /** Uses the phone's SVG chart surface, so that `drawChart` yields labels. */
+  hasNativeCharts?: boolean;
   /** Runs before the app starts, to inject faults or change the fakes. */
   beforeLaunch?: (app: TestApp) => void | Promise<void>;
 }
 
 /** Starts the whole app on fake timers, against in-process simulators, and lets its first requests finish. */
-export async function renderApp({ beforeLaunch, ...fixtureOptions }: RenderOptions = {}): Promise<TestApp> {
+export async function renderApp({
+  hasNativeCharts,
+  beforeLaunch,
+  ...fixtureOptions
+}: RenderOptions = {}): Promise<TestApp> {
   const network = createSimulatedNetwork();
   const services = createFakeServices({ fetch: network.fetch });
+  if (hasNativeCharts) {
+    services.ChartSurface = NativeChartSurface;
+  }
   const simulators = await installFixture(services, network, fixtureOptions);
 
   async function launchApp(): Promise<void> {

@@ -1,9 +1,7 @@
 import { HUMIDITY_RULE } from '../../dev/simulator/testFixture';
 import type { WireRule } from '../../dev/simulator/wireFormat';
-import { Formatter } from '../../src/domain/formatter';
 import type { Equipment } from '../../src/domain/rules/equipment';
 import type { Rule } from '../../src/domain/rules/rule';
-import type { TemperatureUnit } from '../../src/domain/temperature';
 
 export const EQUIPMENT: Equipment = {
   sensors: [
@@ -26,8 +24,4 @@ export function createWireRule(overrides: Partial<WireRule> = {}): WireRule {
 export function createRule(overrides: Partial<Rule> = {}): Rule {
   const { lastTriggeredAt, ...rule } = HUMIDITY_RULE;
   return { ...rule, lastTriggeredAtMs: null, ...overrides };
-}
-
-export function createFormatter(temperatureUnit: TemperatureUnit = 'C', locale = 'en-GB') {
-  return new Formatter({ locale, uses24HourClock: true, timeZone: 'UTC', temperatureUnit });
 }

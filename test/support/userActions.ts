@@ -20,3 +20,9 @@ export async function enterText(label: string | RegExp, text: string): Promise<v
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
 }
+
+export async function selectTime(label: string, time: string): Promise<void> {
+  await pressButton(label);
+  await enterText(`${label} picker`, time);
+  await pressButton('Done');
+}

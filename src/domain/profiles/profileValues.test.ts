@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { createFormatter } from '../../../test/support/createFormatter';
 
-import { Formatter } from '../formatter';
-import { TEMPERATURE_UNITS, type TemperatureUnit } from '../temperature';
+import { TEMPERATURE_UNITS } from '../temperature';
 import { getImpliedVpds, VPD_INPUT_FIELDS } from './impliedVpd';
 import { getLightMinutes } from './lighting';
 import { PHASES } from './profile';
@@ -9,12 +9,11 @@ import { createProfileSchema } from './profileSchema';
 import { TARGET_FIELDS, toProfileDraft, toProfileValues } from './profileValues';
 import { PROFILE_TEMPLATES } from './templates';
 
-function createFormatter(temperatureUnit: TemperatureUnit, locale = 'en-GB'): Formatter {
-  return new Formatter({ locale, temperatureUnit, uses24HourClock: true, timeZone: 'UTC' });
-}
-
 const formatterArbitrary = fc.constantFrom(
-  ...TEMPERATURE_UNITS.flatMap((unit) => [createFormatter(unit), createFormatter(unit, 'de-DE')]),
+  ...TEMPERATURE_UNITS.flatMap((unit) => [
+    createFormatter({ temperatureUnit: unit }),
+    createFormatter({ temperatureUnit: unit, locale: 'de-DE' }),
+  ]),
 );
 
 const draftArbitrary = fc
@@ -43,7 +42,7 @@ describe('profile form values', () => {
   });
 
   it('give a finite target for any text that the schema accepts', () => {
-    const formatter = createFormatter('F');
+    const formatter = createFormatter({ temperatureUnit: 'F' });
     const schema = createProfileSchema('F');
     const source = PROFILE_TEMPLATES.Seedling;
     const textArbitrary = fc.oneof(fc.string(), fc.stringMatching(/^[\d ,.-]{1,4}$/));
@@ -60,7 +59,7 @@ describe('profile form values', () => {
 
 describe('profile templates', () => {
   it.each(PHASES)('%s implies a VPD within its own range by day and by night', (phase) => {
-    const formatter = createFormatter('C');
+    const formatter = createFormatter({ temperatureUnit: 'C' });
     const values = toProfileValues(PROFILE_TEMPLATES[phase], formatter);
 
     const impliedVpds = getImpliedVpds(

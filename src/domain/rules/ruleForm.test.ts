@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { createFormatter } from '../../../test/support/createFormatter';
 
-import { createFormatter, createRule, EQUIPMENT } from '../../../test/support/ruleFixtures';
+import { createRule, EQUIPMENT } from '../../../test/support/ruleFixtures';
 import { TEMPERATURE_UNITS, type TemperatureUnit } from '../temperature';
 import { hasAllNumbers } from './partialRule';
 import type { Rule } from './rule';
@@ -15,11 +16,11 @@ import { createRuleFormSchema } from './ruleFormSchema';
 const temperatureUnit = fc.constantFrom(...TEMPERATURE_UNITS);
 const temperatureSensorId = fc.constantFrom('temperature', 'probe');
 
-function createContext(overrides: Partial<Rule>, unit: TemperatureUnit = 'C', locale?: string) {
+function createContext(overrides: Partial<Rule>, unit: TemperatureUnit = 'C', locale = 'en-GB') {
   return {
     initialRule: createRule(overrides),
     equipment: EQUIPMENT,
-    formatter: createFormatter(unit, locale),
+    formatter: createFormatter({ temperatureUnit: unit, locale }),
   };
 }
 

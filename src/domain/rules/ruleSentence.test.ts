@@ -1,4 +1,5 @@
-import { createFormatter, createRule, EQUIPMENT } from '../../../test/support/ruleFixtures';
+import { createFormatter } from '../../../test/support/createFormatter';
+import { createRule, EQUIPMENT } from '../../../test/support/ruleFixtures';
 import type { PartialRule } from './partialRule';
 import { describeRule } from './ruleSentence';
 import { BLANK_RULE } from './ruleTemplates';
@@ -33,7 +34,9 @@ it.each<[Partial<PartialRule>, string]>([
 it('shows a threshold in the temperature unit of the grower', () => {
   const rule = createRule({ sensorId: 'temperature', threshold: 25.56 });
 
-  expect(formatSentence(rule, createFormatter('F'))).toBe('When Air is above 78 °F, turn Fan 1 on.');
+  expect(formatSentence(rule, createFormatter({ temperatureUnit: 'F' }))).toBe(
+    'When Air is above 78 °F, turn Fan 1 on.',
+  );
 });
 
 it('marks the incomplete parts of a blank rule', () => {

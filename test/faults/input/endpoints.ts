@@ -22,8 +22,9 @@ import {
 import type { Fetch } from '../../../src/platform/fetch';
 import { describeFailure } from '../../../src/state/describeFailure';
 import { lastPollSchema, QUERY_DATA_SCHEMAS } from '../../../src/state/storage/cacheSchemas';
+import { createFormatter } from '../../support/createFormatter';
 import { getSimulatorAddress } from '../../support/fixture';
-import { createFormatter, createWireRule, EQUIPMENT } from '../../support/ruleFixtures';
+import { createWireRule, EQUIPMENT } from '../../support/ruleFixtures';
 
 const TIMESTAMP = '2026-05-20T14:02:00Z';
 export const NOW_MS = Date.parse(TIMESTAMP);
@@ -48,7 +49,7 @@ const WIRE_CHANNEL = {
   overrideUntil: TIMESTAMP,
 };
 const SENSOR: Sensor = { ...EQUIPMENT.sensors[3]!, value: null, updatedAtMs: null };
-const formatter = createFormatter('F');
+const formatter = createFormatter({ temperatureUnit: 'F' });
 
 interface Endpoint {
   /** Matches the requests that get the tested body. All others get an empty list. */

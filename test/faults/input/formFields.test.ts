@@ -16,7 +16,8 @@ import { createRuleFormValues, readRuleForm } from '../../../src/domain/rules/ru
 import { createRuleFormSchema } from '../../../src/domain/rules/ruleFormSchema';
 import { TEMPERATURE_UNITS } from '../../../src/domain/temperature';
 import { addressFormSchema, createPairFormSchema } from '../../../src/features/pairing/formSchemas';
-import { createFormatter, createRule, EQUIPMENT } from '../../support/ruleFixtures';
+import { createFormatter } from '../../support/createFormatter';
+import { createRule, EQUIPMENT } from '../../support/ruleFixtures';
 import { textArbitrary } from './arbitraries';
 
 /**
@@ -73,7 +74,7 @@ describe('arbitrary text in the pairing forms', () => {
 });
 
 describe.each(TEMPERATURE_UNITS)('arbitrary text in an editor that shows °%s', (unit) => {
-  const formatter = createFormatter(unit);
+  const formatter = createFormatter({ temperatureUnit: unit });
 
   it.each(['name', 'level', ...TARGET_FIELDS])(
     'is refused or valid for the controller as a profile’s %s',

@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Simulator } from '../../../dev/simulator/simulator';
-import { NativeChartSurface } from '../../../src/platform/native/NativeChartSurface';
 import { renderApp, type RenderOptions, type TestApp } from '../../support/renderApp';
+import { stubResponse } from '../../support/stubResponse';
 import { openTab } from '../../support/userActions';
 
 /** Answers energy requests with `body`, which the simulation does not change as time passes. */
 export function serveEnergy(simulator: Simulator, body: unknown): void {
-  simulator.faults.setInterceptor(({ path }, respond) =>
-    path === '/api/energy' ? Response.json(body) : respond(),
-  );
+  stubResponse(simulator, '/api/energy', 200, body);
 }
 
 export function getEnergyQueries({ requestLog }: Simulator): string[] {
@@ -18,14 +16,7 @@ export function getEnergyQueries({ requestLog }: Simulator): string[] {
 
 /** Opens the Energy tab, with a price of 0.30 by default. Without `body`, the simulator's own records are used. */
 export async function renderEnergy(body?: unknown, options: RenderOptions = {}): Promise<TestApp> {
-  const app = await renderApp({
-    settings: { energyPrice: 0.3 },
-    ...options,
-    beforeLaunch(launchingApp) {
-      launchingApp.services.ChartSurface = NativeChartSurface;
-      return options.beforeLaunch?.(launchingApp);
-    },
-  });
+  const app = await renderApp({ settings: { energyPrice: 0.3 }, hasNativeCharts: true, ...options });
   if (body !== undefined) {
     serveEnergy(app.simulator, body);
   }

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Simulator } from '../../../dev/simulator/simulator';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time';
 import { advanceTime } from '../../support/advanceTime';
+import { stubResponse } from '../../support/stubResponse';
 import { pressButton } from '../../support/userActions';
 import {
   createPoints,
@@ -17,12 +17,6 @@ import {
 const MAY_16_MS = Date.parse('2026-05-16');
 const TODAY_MS = Date.parse('2026-05-20');
 const MISSING_DAY_TEXT = /Readings from 16 May, 00:00 to 17 May, 00:00 are missing\./;
-
-function failRequests(simulator: Simulator, urlPart: string, status = 500) {
-  simulator.faults.setInterceptor(({ url }, respond) =>
-    url.includes(urlPart) ? new Response(null, { status }) : respond(),
-  );
-}
 
 async function enterBackgroundWhileLoading() {
   const app = await openSensor('Temperature');
@@ -104,7 +98,7 @@ describe('Sensor detail downloads', () => {
 describe('Sensor detail failures', () => {
   it('shows a failed day as missing, not as a gap in the record', async () => {
     const { simulator } = await openSensor('Temperature');
-    failRequests(simulator, 'from=2026-05-16');
+    stubResponse(simulator, 'from=2026-05-16', 500);
 
     await selectPeriod('7 d');
 
@@ -114,7 +108,7 @@ describe('Sensor detail failures', () => {
 
   it('retries only the failed day', async () => {
     const { simulator } = await openSensor('Temperature');
-    failRequests(simulator, 'from=2026-05-16');
+    stubResponse(simulator, 'from=2026-05-16', 500);
     await selectPeriod('7 d');
     simulator.faults.setInterceptor(null);
     simulator.requestLog.length = 0;
@@ -140,7 +134,9 @@ describe('Sensor detail failures', () => {
   });
 
   it('names the cause when nothing loads', async () => {
-    await openSensor('Temperature', { beforeLaunch: ({ simulator }) => failRequests(simulator, '/history') });
+    await openSensor('Temperature', {
+      beforeLaunch: ({ simulator }) => stubResponse(simulator, '/history', 500),
+    });
 
     expect(screen.getByText('Couldn’t load the history')).toBeOnTheScreen();
     expect(screen.getByText('The controller reported a problem of its own.')).toBeOnTheScreen();

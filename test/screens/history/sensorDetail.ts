@@ -2,22 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Simulator } from '../../../dev/simulator/simulator';
 import { MINUTE_MS, type TimeRange } from '../../../src/domain/time';
-import { NativeChartSurface } from '../../../src/platform/native/NativeChartSurface';
 import { advanceTime } from '../../support/advanceTime';
+import { NOW_MS } from '../../support/fixture';
 import { renderApp, type RenderOptions, type TestApp } from '../../support/renderApp';
 import { pressButton, pressElement } from '../../support/userActions';
 
-export const NOW_MS = Date.parse('2026-05-20T14:02:00Z');
-
 /** Starts the app with the phone's chart surface, and opens the tile whose name starts with `label`. */
 export async function openSensor(label: string, options: RenderOptions = {}): Promise<TestApp> {
-  const app = await renderApp({
-    ...options,
-    beforeLaunch(launchingApp) {
-      launchingApp.services.ChartSurface = NativeChartSurface;
-      return options.beforeLaunch?.(launchingApp);
-    },
-  });
+  const app = await renderApp({ hasNativeCharts: true, ...options });
   await pressTile(label);
   return app;
 }

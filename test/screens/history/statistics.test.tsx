@@ -4,11 +4,11 @@ import { MAIN_TENT, SEEDLING_SHELF } from '../../../dev/simulator/definitions';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import { advanceTime } from '../../support/advanceTime';
 import { drawChart, getChartLabels } from '../../support/charts';
+import { NOW_MS } from '../../support/fixture';
 import { renderApp } from '../../support/renderApp';
 import {
   createPoints,
   getStatistic,
-  NOW_MS,
   openEvent,
   openSensor,
   selectPeriod,

@@ -4,8 +4,6 @@ import { advanceTime } from '../../support/advanceTime';
 import { renderApp, type RenderOptions, type TestApp } from '../../support/renderApp';
 import { pressButton, pressElement } from '../../support/userActions';
 
-export const NOW_MS = Date.parse('2026-05-20T14:02:00Z');
-
 const MAX_WAIT_ROUND_COUNT = 20;
 
 /** A load sends about one request per clock step. Returns after at most 1.2 s, for a delayed load. */
@@ -59,10 +57,4 @@ export async function leaveApp(app: TestApp, durationMs: number): Promise<void> 
   await advanceTime(durationMs, durationMs);
   await app.enterForeground();
   await waitForHistory();
-}
-
-export function failRequests({ simulator }: TestApp, urlPart: string): void {
-  simulator.faults.setInterceptor(({ url }, respond) =>
-    url.includes(urlPart) ? new Response('', { status: 500 }) : respond(),
-  );
 }

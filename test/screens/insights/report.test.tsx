@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { MAIN_TENT, SEEDLING_SHELF } from '../../../dev/simulator/definitions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import { advanceTime } from '../../support/advanceTime';
+import { NOW_MS } from '../../support/fixture';
 import type { TestApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
-import { NOW_MS, openInsights, renderDashboard, renderInsights, selectPeriod } from './insightsActions';
+import { openInsights, renderDashboard, renderInsights, selectPeriod } from './insightsActions';
 
 function plantHotAfternoons({ simulator }: TestApp): void {
   [

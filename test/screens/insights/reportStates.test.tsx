@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { MAIN_TENT } from '../../../dev/simulator/definitions';
 import { HOUR_MS } from '../../../src/domain/time';
 import { advanceTime } from '../../support/advanceTime';
+import { stubResponse } from '../../support/stubResponse';
 import { pressButton } from '../../support/userActions';
-import { failRequests, leaveApp, renderInsights, retryDownload, selectPeriod } from './insightsActions';
+import { leaveApp, renderInsights, retryDownload, selectPeriod } from './insightsActions';
 
 describe('Insights states', () => {
   it('shows progress while loading', async () => {
@@ -49,7 +50,9 @@ describe('Insights states', () => {
   });
 
   it('reports a failed day as missing, not as a power cut', async () => {
-    await renderInsights({ beforeLaunch: (app) => failRequests(app, 'from=2026-05-16') });
+    await renderInsights({
+      beforeLaunch: ({ simulator }) => stubResponse(simulator, 'from=2026-05-16', 500),
+    });
 
     await selectPeriod('7 d');
 
@@ -59,7 +62,7 @@ describe('Insights states', () => {
 
   it('completes the report on retry', async () => {
     const { simulator } = await renderInsights({
-      beforeLaunch: (app) => failRequests(app, 'from=2026-05-16'),
+      beforeLaunch: ({ simulator }) => stubResponse(simulator, 'from=2026-05-16', 500),
     });
     await selectPeriod('7 d');
     simulator.faults.setInterceptor(null);
@@ -70,13 +73,13 @@ describe('Insights states', () => {
   });
 
   it('gives the cause when no history loads', async () => {
-    await renderInsights({ beforeLaunch: (app) => failRequests(app, '/history') });
+    await renderInsights({ beforeLaunch: ({ simulator }) => stubResponse(simulator, '/history', 500) });
 
     expect(screen.getByText('The controller reported a problem of its own.')).toBeOnTheScreen();
   });
 
   it('says when the profile does not load', async () => {
-    await renderInsights({ beforeLaunch: (app) => failRequests(app, '/profiles') });
+    await renderInsights({ beforeLaunch: ({ simulator }) => stubResponse(simulator, '/profiles', 500) });
 
     expect(screen.getByText('Can’t load the profile')).toBeOnTheScreen();
   });

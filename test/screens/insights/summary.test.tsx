@@ -3,15 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { SEEDLING_SHELF } from '../../../dev/simulator/definitions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import { advanceTime } from '../../support/advanceTime';
+import { NOW_MS } from '../../support/fixture';
+import { stubResponse } from '../../support/stubResponse';
 import { pressButton } from '../../support/userActions';
-import {
-  failRequests,
-  getSummaryText,
-  leaveApp,
-  NOW_MS,
-  openInsights,
-  renderDashboard,
-} from './insightsActions';
+import { getSummaryText, leaveApp, openInsights, renderDashboard } from './insightsActions';
 
 describe('Insights summary', () => {
   it('shows time in range after a quiet day', async () => {
@@ -63,13 +58,15 @@ describe('Insights summary', () => {
   });
 
   it('gives no verdict when history is missing', async () => {
-    await renderDashboard({ beforeLaunch: (app) => failRequests(app, 'soil/history') });
+    await renderDashboard({ beforeLaunch: ({ simulator }) => stubResponse(simulator, 'soil/history', 500) });
 
     expect(getSummaryText()).toBe('Couldn’t check everything in the last 24 h');
   });
 
   it('follows a retry on the Insights screen', async () => {
-    const { simulator } = await renderDashboard({ beforeLaunch: (app) => failRequests(app, 'soil/history') });
+    const { simulator } = await renderDashboard({
+      beforeLaunch: ({ simulator }) => stubResponse(simulator, 'soil/history', 500),
+    });
     simulator.faults.setInterceptor(null);
 
     await openInsights();

@@ -2,14 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import { advanceTime } from '../../support/advanceTime';
-import {
-  leaveApp,
-  NOW_MS,
-  openInsights,
-  renderDashboard,
-  renderInsights,
-  selectPeriod,
-} from './insightsActions';
+import { NOW_MS } from '../../support/fixture';
+import { leaveApp, openInsights, renderDashboard, renderInsights, selectPeriod } from './insightsActions';
 
 const MORNING_VISIT = { savedController: { lastVisitAtMs: NOW_MS - 6 * HOUR_MS } };
 

@@ -2,18 +2,18 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { MAIN_TENT } from '../../../dev/simulator/definitions';
-import { NativeChartSurface } from '../../../src/platform/native/NativeChartSurface';
 import { advanceTime } from '../../support/advanceTime';
 import { drawChart, getChartLabels } from '../../support/charts';
 import type { RenderOptions } from '../../support/renderApp';
+import { stubResponse } from '../../support/stubResponse';
 import { enterText, pressButton } from '../../support/userActions';
-import { failRequests, renderInsights, retryDownload } from './insightsActions';
+import { renderInsights, retryDownload } from './insightsActions';
 
 function renderAir(temperatureC: number | null, humidity: number, options?: RenderOptions) {
   return renderInsights({
     ...options,
-    beforeLaunch({ simulator, services }) {
-      services.ChartSurface = NativeChartSurface;
+    hasNativeCharts: true,
+    beforeLaunch({ simulator }) {
       simulator.faults.forceSensorValue('temperature', temperatureC);
       simulator.faults.forceSensorValue('humidity', humidity);
     },
@@ -130,14 +130,14 @@ describe('daily light integral', () => {
   });
 
   it('does not call a failed download an empty record', async () => {
-    await renderInsights({ beforeLaunch: (app) => failRequests(app, 'light/history') });
+    await renderInsights({ beforeLaunch: ({ simulator }) => stubResponse(simulator, 'light/history', 500) });
 
     expect(screen.getByText('The history of Canopy light didn’t load.')).toBeOnTheScreen();
   });
 
   it('loads a failed day on request', async () => {
     const { simulator } = await renderInsights({
-      beforeLaunch: (app) => failRequests(app, 'from=2026-05-16'),
+      beforeLaunch: ({ simulator }) => stubResponse(simulator, 'from=2026-05-16', 500),
     });
     expect(screen.getByRole('img', { name: /Saturday no readings/ })).toBeOnTheScreen();
     simulator.faults.setInterceptor(null);

@@ -2,6 +2,7 @@ import { MAIN_TENT } from '../../../dev/simulator/definitions';
 import { advanceTime } from '../../support/advanceTime';
 import type { TestApp } from '../../support/renderApp';
 import { enterText, pressButton } from '../../support/userActions';
+import { openSwitcher } from '../controllers/controllerActions';
 
 /** From Welcome. Resolves once the fake discovery has reported up to three controllers. */
 export async function findControllers(): Promise<void> {
@@ -17,7 +18,7 @@ export async function openDiscoveredController(name = MAIN_TENT.name): Promise<v
 
 /** From the tabs. */
 export async function findMoreControllers(): Promise<void> {
-  await pressButton(/switch controller/);
+  await openSwitcher();
   await pressButton('Add controller');
   await advanceTime(1000);
 }

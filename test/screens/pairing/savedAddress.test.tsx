@@ -6,6 +6,7 @@ import { advanceTime } from '../../support/advanceTime';
 import { getSimulatorAddress } from '../../support/fixture';
 import { renderApp, type RenderOptions, type TestApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
+import { openControllerDetail } from '../controllers/controllerActions';
 import { submitAddressForm, submitPairForm } from './pairingActions';
 
 const HOME_ADDRESS = getSimulatorAddress(0);
@@ -14,9 +15,7 @@ const NEW_ADDRESS = { protocol: 'http', host: '10.8.0.2', port: 8080 } as const;
 async function renderAddressForm(location: Location, options?: RenderOptions) {
   const app = await renderApp(options);
   app.network.attach(NEW_ADDRESS, app.simulator);
-  await pressButton(/switch controller/);
-  await pressButton('Manage controllers');
-  await pressButton(/^Main tent/);
+  await openControllerDetail('Main tent');
   await pressButton(location === 'Home' ? /^Home address/ : /^(Add r|R)emote address/);
   return app;
 }

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/advanceTime';
 import type { RenderOptions } from '../../support/renderApp';
+import { stubResponse } from '../../support/stubResponse';
 import { pressButton } from '../../support/userActions';
-import { getProfile, getWrites, openProfileList, refuseRequests } from './profileActions';
+import { getProfile, getWrites, openProfileList } from './profileActions';
 
 /** Basil's lights are on and Chili's are off. */
 const EVENING = '2026-05-20T20:00:00Z';
@@ -143,7 +144,7 @@ describe('Applying a profile', () => {
 
   it('shows the cause when the controller fails', async () => {
     const { simulator } = await previewChili();
-    refuseRequests(simulator, 'POST', 500);
+    stubResponse(simulator, 'POST', 500);
 
     await pressButton('Apply profile');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, pressElement } from '../../support/userActions';
-import { getProfile, isEditorOpen, openChiliEditor, pickTime } from './profileActions';
+import { enterText, pressButton, pressElement, selectTime } from '../../support/userActions';
+import { getProfile, isEditorOpen, openChiliEditor } from './profileActions';
 
 function toggleSameForAllLights(): Promise<void> {
   return pressElement('switch', 'Same for all lights');
@@ -14,8 +14,8 @@ describe('Light schedule', () => {
   ])('counts %s–%s as %s', async (onTime, offTime, expectedHours) => {
     await openChiliEditor();
 
-    await pickTime('Lights on', onTime);
-    await pickTime('Lights off', offTime);
+    await selectTime('Lights on', onTime);
+    await selectTime('Lights off', offTime);
 
     expect(screen.getByText(expectedHours)).toBeOnTheScreen();
   });
@@ -25,8 +25,8 @@ describe('Light schedule', () => {
     ['06:00', '00:00'],
   ])('saves %s–%s', async (onTime, offTime) => {
     await openChiliEditor();
-    await pickTime('Lights on', onTime);
-    await pickTime('Lights off', offTime);
+    await selectTime('Lights on', onTime);
+    await selectTime('Lights off', offTime);
 
     await pressButton('Save');
 
@@ -37,7 +37,7 @@ describe('Light schedule', () => {
     await openChiliEditor();
 
     await toggleSameForAllLights();
-    await pickTime('Light 2 off', '21:30');
+    await selectTime('Light 2 off', '21:30');
 
     expect(screen.getByLabelText('Light 2: 07:00–21:30')).toBeOnTheScreen();
     expect(screen.getByText('14 h 30 min light')).toBeOnTheScreen();

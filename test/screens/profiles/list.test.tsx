@@ -2,15 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { MAIN_TENT } from '../../../dev/simulator/definitions';
 import { advanceTime } from '../../support/advanceTime';
+import { stubResponse } from '../../support/stubResponse';
 import { openTab, pressButton } from '../../support/userActions';
-import {
-  getProfile,
-  getWrites,
-  isEditorOpen,
-  openChiliEditor,
-  openProfileList,
-  refuseRequests,
-} from './profileActions';
+import { getProfile, getWrites, isEditorOpen, openChiliEditor, openProfileList } from './profileActions';
 
 describe('Profile list', () => {
   it('shows the phase, light times and key targets', async () => {
@@ -167,7 +161,7 @@ describe('Deleting a profile', () => {
 
   it('shows the cause when the controller refuses', async () => {
     const { simulator } = await openDeleteSheet();
-    refuseRequests(simulator, 'DELETE', 403);
+    stubResponse(simulator, 'DELETE', 403);
 
     await pressButton('Delete');
 

@@ -1,19 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Simulator } from '../../../dev/simulator/simulator';
+import { REQUEST_TIMEOUT_MS } from '../../../src/api/deadline';
 import { advanceTime } from '../../support/advanceTime';
+import { stubResponse } from '../../support/stubResponse';
 import { enterText, pressButton } from '../../support/userActions';
-import {
-  getProfile,
-  getWrites,
-  isEditorOpen,
-  openChiliEditor,
-  openNewProfileEditor,
-  refuseRequests,
-} from './profileActions';
+import { getProfile, getWrites, isEditorOpen, openChiliEditor, openNewProfileEditor } from './profileActions';
 
 const SAVED_TOAST = { title: 'Profile saved', kind: 'success' };
-const TIMEOUT_MS = 4000;
 
 function getFloweringProfiles({ state }: Simulator) {
   return state.profiles.filter(({ name }) => name === 'Flowering');
@@ -31,7 +25,7 @@ async function saveWithUnknownOutcome(simulator: Simulator): Promise<void> {
     throw new Error('Connection reset');
   });
   await pressButton('Save');
-  await advanceTime(TIMEOUT_MS);
+  await advanceTime(REQUEST_TIMEOUT_MS);
 }
 
 describe('An update without a response', () => {
@@ -41,7 +35,7 @@ describe('An update without a response', () => {
     simulator.faults.dropNextResponse('PUT');
 
     await pressButton('Save');
-    await advanceTime(TIMEOUT_MS);
+    await advanceTime(REQUEST_TIMEOUT_MS);
 
     expect(services.toaster.toasts).toEqual([SAVED_TOAST]);
   });
@@ -54,7 +48,7 @@ describe('An update without a response', () => {
     );
 
     await pressButton('Save');
-    await advanceTime(3 * TIMEOUT_MS);
+    await advanceTime(3 * REQUEST_TIMEOUT_MS);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/doesn’t have this change/);
     expect(getWrites(simulator)).toEqual(['PUT /api/profiles/chili']);
@@ -88,7 +82,7 @@ describe('A create without a response', () => {
     simulator.faults.dropNextResponse('POST');
 
     await pressButton('Save');
-    await advanceTime(TIMEOUT_MS);
+    await advanceTime(REQUEST_TIMEOUT_MS);
 
     expect(services.toaster.toasts).toEqual([SAVED_TOAST]);
   });
@@ -105,7 +99,7 @@ describe('A create without a response', () => {
 
   it('does not take over a profile of the same name from a second phone', async () => {
     const { simulator } = await openNewProfileEditor();
-    refuseRequests(simulator, 'POST', 500);
+    stubResponse(simulator, 'POST', 500);
     await pressButton('Save');
     getProfile(simulator, 'chili').name = 'Flowering';
 

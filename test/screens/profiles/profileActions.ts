@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { Simulator } from '../../../dev/simulator/simulator';
 import type { Profile } from '../../../src/domain/profiles/profile';
 import { renderApp, type RenderOptions, type TestApp } from '../../support/renderApp';
-import { enterText, openTab, pressButton } from '../../support/userActions';
+import { openTab, pressButton } from '../../support/userActions';
 
 export async function openProfileList(options?: RenderOptions): Promise<TestApp> {
   const app = await renderApp(options);
@@ -26,12 +26,6 @@ export async function openNewProfileEditor(options?: RenderOptions): Promise<Tes
   return app;
 }
 
-export async function pickTime(label: string, time: string): Promise<void> {
-  await pressButton(label);
-  await enterText(`${label} picker`, time);
-  await pressButton('Done');
-}
-
 export function getProfile(simulator: Simulator, idOrName: string): Profile {
   const profile = simulator.state.profiles.find(({ id, name }) => id === idOrName || name === idOrName);
   if (!profile) {
@@ -52,16 +46,4 @@ export function getFieldHint(label: string): string | undefined {
 
 export function isEditorOpen(): boolean {
   return screen.queryByLabelText('Day humidity', { includeHiddenElements: true }) !== null;
-}
-
-/** Answers every request with `method` without applying it. */
-export function refuseRequests(
-  simulator: Simulator,
-  method: string,
-  status: number,
-  body: object = {},
-): void {
-  simulator.faults.setInterceptor((request, respond) =>
-    request.method === method ? Response.json(body, { status }) : respond(),
-  );
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/advanceTime';
+import { stubResponse } from '../../support/stubResponse';
 import { enterText, pressButton, pressElement } from '../../support/userActions';
 import {
   getFieldHint,
@@ -9,7 +10,6 @@ import {
   isEditorOpen,
   openChiliEditor,
   openNewProfileEditor,
-  refuseRequests,
 } from './profileActions';
 
 async function renameChili() {
@@ -55,7 +55,7 @@ describe('Saving a profile', () => {
     const { simulator, services } = await renameChili();
     simulator.faults.setInterceptor(({ method }, respond) => {
       if (method === 'PUT') {
-        refuseRequests(simulator, 'GET', 500);
+        stubResponse(simulator, 'GET', 500);
       }
       return respond();
     });
@@ -72,7 +72,7 @@ describe('A confirmed create whose refetch fails', () => {
     const { simulator } = await openNewProfileEditor();
     simulator.faults.setInterceptor(({ method }, respond) => {
       if (method === 'POST') {
-        refuseRequests(simulator, 'GET', 500);
+        stubResponse(simulator, 'GET', 500);
       }
       return respond();
     });
@@ -87,7 +87,7 @@ describe('A confirmed create whose refetch fails', () => {
 describe('A refused save', () => {
   it('shows a 422 message at its field, and others at form level', async () => {
     const { simulator } = await renameChili();
-    refuseRequests(simulator, 'PUT', 422, { errors: { humDay: 'Too dry', storage: 'Flash is full' } });
+    stubResponse(simulator, 'PUT', 422, { errors: { humDay: 'Too dry', storage: 'Flash is full' } });
 
     await pressButton('Save');
 
@@ -98,7 +98,7 @@ describe('A refused save', () => {
   it('shows a 422 message about one light at that light', async () => {
     const { simulator } = await renameChili();
     await pressElement('switch', 'Same for all lights');
-    refuseRequests(simulator, 'PUT', 422, { errors: { 'lightSchedule[1].level': 'Too bright' } });
+    stubResponse(simulator, 'PUT', 422, { errors: { 'lightSchedule[1].level': 'Too bright' } });
 
     await pressButton('Save');
 
@@ -107,7 +107,7 @@ describe('A refused save', () => {
 
   it('can be repeated after a 422', async () => {
     const { simulator } = await renameChili();
-    refuseRequests(simulator, 'PUT', 422, { errors: { humDay: 'Too dry' } });
+    stubResponse(simulator, 'PUT', 422, { errors: { humDay: 'Too dry' } });
     await pressButton('Save');
 
     simulator.faults.setInterceptor(null);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton } from '../../support/userActions';
-import { getFieldHint, getProfile, getWrites, openChiliEditor, pickTime } from './profileActions';
+import { enterText, pressButton, selectTime } from '../../support/userActions';
+import { getFieldHint, getProfile, getWrites, openChiliEditor } from './profileActions';
 
 /** Enters each text in the field that its key labels, then saves. */
 async function saveTexts(texts: Record<string, string>): Promise<void> {
@@ -98,7 +98,7 @@ describe('Profile limits', () => {
   it('refuses an off time that equals the on time', async () => {
     await openChiliEditor();
 
-    await pickTime('Lights off', '07:00');
+    await selectTime('Lights off', '07:00');
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Must differ from the on time.');

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { MAIN_TENT } from '../../../dev/simulator/definitions';
 import { MINUTE_MS } from '../../../src/domain/time';
-import { NativeChartSurface } from '../../../src/platform/native/NativeChartSurface';
 import { advanceTime } from '../../support/advanceTime';
 import { drawChart, getChartLabels } from '../../support/charts';
 import type { TestApp } from '../../support/renderApp';
-import { enterText, openTab, pressButton } from '../../support/userActions';
-import { openRuleEditor, openRuleList, openTemplate, selectTime, stubResponse } from './ruleActions';
+import { stubResponse } from '../../support/stubResponse';
+import { enterText, openTab, pressButton, selectTime } from '../../support/userActions';
+import { openRuleEditor, openRuleList, openTemplate } from './ruleActions';
 
 /** Serves 5 min samples for 7 d: 80 in the first 20 min of every sixth hour (UTC), otherwise 60. */
 function serveHistory({ simulator }: TestApp): void {
@@ -80,14 +80,7 @@ it('compares the threshold of a sensor that reports °F with its history', async
 });
 
 it('draws the threshold on the chart', async () => {
-  await openRuleEditor(
-    {},
-    {
-      beforeLaunch: ({ services }) => {
-        services.ChartSurface = NativeChartSurface;
-      },
-    },
-  );
+  await openRuleEditor({}, { hasNativeCharts: true });
 
   const chart = drawChart(/^Chart of Tent RH/);
   await advanceTime(100);
@@ -128,13 +121,16 @@ it('shows progress while the history loads', async () => {
 });
 
 it('does not claim zero runs without readings', async () => {
-  await openRuleEditor({}, { beforeLaunch: (app) => stubResponse(app, /history/, 200, []) });
+  await openRuleEditor({}, { beforeLaunch: ({ simulator }) => stubResponse(simulator, 'history', 200, []) });
 
   expect(screen.getByText('No past readings')).toBeVisible();
 });
 
 it('loads the history on a retry after a failure', async () => {
-  const app = await openRuleEditor({}, { beforeLaunch: (app) => stubResponse(app, /history/, 500) });
+  const app = await openRuleEditor(
+    {},
+    { beforeLaunch: ({ simulator }) => stubResponse(simulator, 'history', 500) },
+  );
   expect(screen.getByText('Couldn’t load past readings')).toBeVisible();
   serveHistory(app);
 
@@ -144,7 +140,10 @@ it('loads the history on a retry after a failure', async () => {
 });
 
 it('reports a day that failed to load', async () => {
-  await openRuleEditor({}, { beforeLaunch: (app) => stubResponse(app, /history\?from=2026-05-16/, 500) });
+  await openRuleEditor(
+    {},
+    { beforeLaunch: ({ simulator }) => stubResponse(simulator, 'history?from=2026-05-16', 500) },
+  );
 
   await openTab('Last 7 d');
   await advanceTime(100, 10);

@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAIN_TENT } from '../../../dev/simulator/definitions';
-import { enterText, pressButton, pressElement } from '../../support/userActions';
-import {
-  getRuleRequests,
-  openRuleEditor,
-  openRuleList,
-  openTemplate,
-  selectOption,
-  selectTime,
-} from './ruleActions';
+import { enterText, pressButton, pressElement, selectTime } from '../../support/userActions';
+import { getRuleRequests, openRuleEditor, openRuleList, openTemplate, selectOption } from './ruleActions';
 
 const FAHRENHEIT = { settings: { temperatureUnit: 'F' } } as const;
 

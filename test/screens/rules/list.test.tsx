@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/advanceTime';
 import type { TestApp } from '../../support/renderApp';
+import { stubResponse } from '../../support/stubResponse';
 import { openTab, pressButton, pressElement } from '../../support/userActions';
-import { getRuleRequests, openRuleList, selectOption, stubResponse } from './ruleActions';
+import { getRuleRequests, openRuleList, selectOption } from './ruleActions';
 
 function getRuleSwitch() {
   return screen.getByRole('switch', { name: 'Vent' });
@@ -29,7 +30,9 @@ it('shows a skeleton while the rules load', async () => {
 });
 
 it('loads the rules on a retry after a failure', async () => {
-  const app = await openRuleList([{}], { beforeLaunch: (app) => stubResponse(app, /rules/, 500) });
+  const app = await openRuleList([{}], {
+    beforeLaunch: ({ simulator }) => stubResponse(simulator, 'rules', 500),
+  });
   expect(screen.getByText('Couldn’t load the rules')).toBeVisible();
   app.simulator.faults.setInterceptor(null);
 
@@ -53,7 +56,7 @@ it('shows cached rules with disabled switches after an offline launch', async ()
 });
 
 it('does not report a missing sensor while the sensors cannot be read', async () => {
-  await openRuleList([{}], { beforeLaunch: (app) => stubResponse(app, /sensors/, 500) });
+  await openRuleList([{}], { beforeLaunch: ({ simulator }) => stubResponse(simulator, 'sensors', 500) });
 
   expect(screen.queryByText('sensor missing')).toBeNull();
 });
@@ -107,7 +110,7 @@ describe('enable switch', () => {
 
   it('keeps its value and shows the cause when the controller refuses', async () => {
     const app = await openRuleList();
-    stubResponse(app, /^PUT/, 422, { errors: { enabled: 'Rule is locked' } });
+    stubResponse(app.simulator, 'PUT', 422, { errors: { enabled: 'Rule is locked' } });
 
     await pressElement('switch', 'Vent');
 

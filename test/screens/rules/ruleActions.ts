@@ -2,7 +2,7 @@ import { MAIN_TENT } from '../../../dev/simulator/definitions';
 import type { WireRule } from '../../../dev/simulator/wireFormat';
 import { renderApp, type RenderOptions, type TestApp } from '../../support/renderApp';
 import { createWireRule } from '../../support/ruleFixtures';
-import { enterText, openTab, pressButton, pressElement } from '../../support/userActions';
+import { openTab, pressButton, pressElement } from '../../support/userActions';
 
 /** Starts the app on the rule list of a controller with one rule per element of `rules`. */
 export async function openRuleList(
@@ -36,26 +36,8 @@ export async function selectOption(label: string, option: string): Promise<void>
   await pressElement('radio', new RegExp(`^${option}`));
 }
 
-export async function selectTime(label: string, time: string): Promise<void> {
-  await pressButton(label);
-  await enterText(`${label} picker`, time);
-  await pressButton('Done');
-}
-
 export function getRuleRequests({ simulator }: TestApp, method: string) {
   return simulator.requestLog.filter(
     (request) => request.method === method && request.path.startsWith('/api/rules'),
-  );
-}
-
-/** Answers requests whose `METHOD url` matches `route` with `status` and `body`, without applying them. */
-export function stubResponse(
-  { simulator }: TestApp,
-  route: RegExp,
-  status: number,
-  body: unknown = {},
-): void {
-  simulator.faults.setInterceptor(({ method, url }, respond) =>
-    route.test(`${method} ${url}`) ? new Response(JSON.stringify(body), { status }) : respond(),
   );
 }

@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../support/advanceTime';
+import { stubResponse } from '../../support/stubResponse';
 import { enterText, pressButton } from '../../support/userActions';
-import { getRuleRequests, openRuleEditor, openRuleList, openTemplate, stubResponse } from './ruleActions';
+import { getRuleRequests, openRuleEditor, openRuleList, openTemplate } from './ruleActions';
 
 it('shows a 422 message at its field', async () => {
   const app = await openRuleEditor();
-  stubResponse(app, /^PUT/, 422, { errors: { holdSec: 'At most 600 on this model' } });
+  stubResponse(app.simulator, 'PUT', 422, { errors: { holdSec: 'At most 600 on this model' } });
 
   await enterText('For at least', '900');
   await pressButton('Save');
@@ -16,7 +17,7 @@ it('shows a 422 message at its field', async () => {
 
 it.each(['level', 'enabled', 'storage'])('shows a 422 message for "%s" at form level', async (errorKey) => {
   const app = await openRuleEditor();
-  stubResponse(app, /^PUT/, 422, { errors: { [errorKey]: 'Not supported' } });
+  stubResponse(app.simulator, 'PUT', 422, { errors: { [errorKey]: 'Not supported' } });
 
   await enterText('Value', '75');
   await pressButton('Save');

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { WireRule } from '../../../dev/simulator/wireFormat';
-import { enterText, pressButton } from '../../support/userActions';
-import { getRuleRequests, openRuleEditor, openRuleList, selectOption, selectTime } from './ruleActions';
+import { enterText, pressButton, selectTime } from '../../support/userActions';
+import { getRuleRequests, openRuleEditor, openRuleList, selectOption } from './ruleActions';
 
 const LEVEL_RULE = { action: 'SetLevel', level: 50, holdSec: 10, durationMin: 10, cooldownMin: 10 } as const;
 const FORMAT_MESSAGE = 'Use digits only, with one comma or point for decimals.';

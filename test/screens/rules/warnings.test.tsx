@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton } from '../../support/userActions';
-import { openRuleEditor, openRuleList, openTemplate, selectOption, selectTime } from './ruleActions';
+import { enterText, pressButton, selectTime } from '../../support/userActions';
+import { openRuleEditor, openRuleList, openTemplate, selectOption } from './ruleActions';
 
 it('names another rule that drives the channel', async () => {
   await openRuleList([{ name: 'Keep dry' }]);

@@ -1,7 +1,6 @@
-import type { Page } from 'playwright-core';
-
 import { MAIN_TENT, SEEDLING_SHELF } from '../../../dev/simulator/definitions';
 import type { AppSession } from '../../browser/AppSession';
+import { pressButtons } from '../../browser/pageActions';
 import {
   createTents,
   REMOTE_ADDRESS,
@@ -17,23 +16,19 @@ const WITH_LONG_NAME = {
   controllerOverrides: [{ name: LONG_NAME, remoteAddress: LONG_ADDRESS }],
 };
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function waitUntilOnline({ page }: AppSession): Promise<void> {
   await page.getByRole('status', { name: 'Connection: Online' }).waitFor();
 }
 
 async function openSwitcher(app: AppSession): Promise<void> {
   await waitUntilOnline(app);
-  await pressButton(app.page, /switch controller$/);
+  await pressButtons(app.page, /switch controller$/);
   await app.waitForNetworkIdle();
 }
 
 async function openList(app: AppSession): Promise<void> {
   await openSwitcher(app);
-  await pressButton(app.page, 'Manage controllers');
+  await pressButtons(app.page, 'Manage controllers');
 }
 
 async function openDetail(app: AppSession): Promise<void> {
@@ -85,7 +80,7 @@ function createDetailScene(
     async prepareScreen(app) {
       await openDetail(app);
       for (const buttonName of buttonNames) {
-        await pressButton(app.page, buttonName);
+        await pressButtons(app.page, buttonName);
       }
       await options.prepareScreen?.(app);
     },
@@ -101,7 +96,7 @@ export const scenes: Scene[] = [
     ...MIXED_CONTROLLERS,
     async prepareScreen(app) {
       await openMixedSwitcher(app);
-      await pressButton(app.page, 'Manage controllers');
+      await pressButtons(app.page, 'Manage controllers');
     },
   },
   {
@@ -115,7 +110,7 @@ export const scenes: Scene[] = [
   createDetailScene('controller-rename-error', [/^Name/], {
     async prepareScreen({ page }) {
       await page.getByRole('textbox', { name: 'Name' }).fill('seedling shelf');
-      await pressButton(page, 'Save');
+      await pressButtons(page, 'Save');
       await page.getByText('That name is already in use.').waitFor();
     },
   }),
@@ -131,7 +126,7 @@ export const scenes: Scene[] = [
   createDetailScene('controller-remove-failed', ['Remove controller'], {
     async prepareScreen({ page, configureFakes }) {
       await configureFakes({ tokenStoreFailure: 'write' });
-      await pressButton(page, 'Remove');
+      await pressButtons(page, 'Remove');
       await page.getByText('Not removed').waitFor();
     },
   }),
@@ -142,7 +137,7 @@ export const scenes: Scene[] = [
     fakeSettings: { discoveredControllers: [] },
     async prepareScreen(app) {
       await takeOffline(app);
-      await pressButton(app.page, 'Find on network');
+      await pressButtons(app.page, 'Find on network');
     },
   },
   {

@@ -2,45 +2,38 @@ import type { Page } from 'playwright-core';
 
 import { MAIN_TENT, SEEDLING_SHELF } from '../../../dev/simulator/definitions';
 import type { AppSession } from '../../browser/AppSession';
+import { fillField, pressButtons } from '../../browser/pageActions';
 import type { Scene } from '../scene';
 
 const LONG_NAME = 'North greenhouse, tomatoes and peppers 2';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function fillField(page: Page, label: string, text: string): Promise<void> {
-  return page.getByLabel(label, { exact: true }).fill(text);
-}
 
 async function scanFor(
   { page, jumpTime }: AppSession,
   durationMs: number,
   expectedText: string,
 ): Promise<void> {
-  await pressButton(page, 'Find controllers');
+  await pressButtons(page, 'Find controllers');
   await page.getByText('Enter address manually').nth(1).waitFor();
   await jumpTime(durationMs);
   await page.getByText(expectedText).waitFor();
 }
 
 async function openPairScreen(page: Page): Promise<void> {
-  await pressButton(page, 'Find controllers');
-  await pressButton(page, /Main tent/);
+  await pressButtons(page, 'Find controllers');
+  await pressButtons(page, /Main tent/);
   await page.getByText('Pair controller').waitFor();
 }
 
 async function submitPassword(page: Page, password: string, expectedText: string): Promise<void> {
   await fillField(page, 'Password', password);
-  await pressButton(page, 'Pair');
+  await pressButtons(page, 'Pair');
   await page.getByText(expectedText).waitFor();
 }
 
 async function submitAddress(page: Page, host: string, port: string): Promise<void> {
   await fillField(page, 'Host', host);
   await fillField(page, 'Port', port);
-  await pressButton(page, 'Continue');
+  await pressButtons(page, 'Continue');
 }
 
 function createFailureScene(
@@ -62,7 +55,7 @@ async function openRepairScreen({ page, simulator, advanceTime }: AppSession): P
   await page.getByText('Online').waitFor();
   simulator.faults.revokeTokens();
   await advanceTime(5000);
-  await pressButton(page, 'Enter password');
+  await pressButtons(page, 'Enter password');
   await page.getByRole('heading', { name: 'Pair again' }).waitFor();
 }
 
@@ -70,7 +63,7 @@ async function openRemoteAddressScreen({ page, simulator, advanceTime }: AppSess
   await page.getByText('Online').waitFor();
   simulator.faults.powerOff();
   await advanceTime(50_000);
-  await pressButton(page, 'Add remote address');
+  await pressButtons(page, 'Add remote address');
   await page.getByText('With a port forward').waitFor();
 }
 
@@ -109,14 +102,14 @@ export const scenes: Scene[] = [
   {
     name: 'manual-address',
     async prepareScreen({ page }) {
-      await pressButton(page, 'Enter address manually');
+      await pressButtons(page, 'Enter address manually');
       await page.getByText('Where to find the address').waitFor();
     },
   },
   {
     name: 'manual-address-invalid',
     async prepareScreen({ page }) {
-      await pressButton(page, 'Enter address manually');
+      await pressButtons(page, 'Enter address manually');
       await submitAddress(page, '192.168.001.010', '70000');
       await page.getByText('Leave out leading zeros').waitFor();
     },
@@ -128,7 +121,7 @@ export const scenes: Scene[] = [
       await openPairScreen(page);
       simulator.faults.setHang(true);
       await fillField(page, 'Password', MAIN_TENT.password);
-      await pressButton(page, 'Pair');
+      await pressButtons(page, 'Pair');
     },
   },
   {
@@ -165,8 +158,8 @@ export const scenes: Scene[] = [
           index === 0 ? address : { ...address, host: 'localhost' },
         ),
       });
-      await pressButton(page, /switch controller/);
-      await pressButton(page, 'Add controller');
+      await pressButtons(page, /switch controller/);
+      await pressButtons(page, 'Add controller');
       await page.getByText('2 controllers found').waitFor();
     },
   },
@@ -187,9 +180,9 @@ export const scenes: Scene[] = [
     async prepareScreen({ page, addresses, simulators }) {
       // The second simulator stands for the first one's VPN address.
       simulators[1]!.faults.setInterceptor(() => Response.json({ token: 'token', serial: MAIN_TENT.serial }));
-      await pressButton(page, /switch controller/);
-      await pressButton(page, 'Add controller');
-      await pressButton(page, 'Enter address manually');
+      await pressButtons(page, /switch controller/);
+      await pressButtons(page, 'Add controller');
+      await pressButtons(page, 'Enter address manually');
       await submitAddress(page, addresses[1]!.host, String(addresses[1]!.port));
       await submitPassword(page, MAIN_TENT.password, 'Main tent is already paired');
     },
@@ -210,7 +203,7 @@ export const scenes: Scene[] = [
     // The scene never confirms, so no request is sent.
     name: 'pair-unencrypted',
     async prepareScreen({ page }) {
-      await pressButton(page, 'Enter address manually');
+      await pressButtons(page, 'Enter address manually');
       await submitAddress(page, 'garden.example.net', '8080');
       await submitPassword(page, MAIN_TENT.password, 'Send the password unencrypted?');
     },

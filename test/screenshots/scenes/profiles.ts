@@ -3,15 +3,10 @@ import type { Page } from 'playwright-core';
 import { MAIN_TENT } from '../../../dev/simulator/definitions';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import type { AppSession } from '../../browser/AppSession';
+import { pressButtons } from '../../browser/pageActions';
 import type { Scene } from '../scene';
 
 const LONG_NAME = 'Habanero and ghost peppers, late flowers';
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).click();
-  }
-}
 
 async function enterText(page: Page, label: string, text: string): Promise<void> {
   await page.getByRole('textbox', { name: label, exact: true }).fill(text);
