@@ -128,7 +128,7 @@ describe('scenarios', () => {
   ] as const)('%s raises %s above %d', async (name, sensorId, limit, expectedHour) => {
     const { faults, getHistory } = createFixture();
 
-    const { startMs, endMs } = faults.plantScenario(name);
+    const { startMs, endMs } = faults.injectScenario(name);
 
     const [middlePoint] = await getHistory(sensorId, (startMs + endMs) / 2);
     expect(middlePoint?.t).toContain(expectedHour);
@@ -137,7 +137,7 @@ describe('scenarios', () => {
 
   it('leaves the history before and after a scenario unchanged', async () => {
     const [planted, healthy] = [createFixture(), createFixture()];
-    const { startMs, endMs } = planted.faults.plantScenario('heatSpike');
+    const { startMs, endMs } = planted.faults.injectScenario('heatSpike');
     const isOutside = ({ t }: { t: string }) => Date.parse(t) < startMs || Date.parse(t) >= endMs;
 
     expect((await planted.getHistory('temperature')).filter(isOutside)).toEqual(
@@ -148,12 +148,12 @@ describe('scenarios', () => {
   it.each(MAIN_TENT.sensors)('powerCut leaves a gap in $id', async ({ id }) => {
     const { faults, getHistory } = createFixture();
 
-    const { startMs, endMs } = faults.plantScenario('powerCut');
+    const { startMs, endMs } = faults.injectScenario('powerCut');
 
     expect(await getHistory(id, startMs, endMs - 1)).toEqual([]);
   });
 
   it('names the cause when a scenario does not fit', () => {
-    expect(() => createFixture({ profiles: [] }).faults.plantScenario('heatSpike')).toThrow('no day period');
+    expect(() => createFixture({ profiles: [] }).faults.injectScenario('heatSpike')).toThrow('no day period');
   });
 });

@@ -37,7 +37,9 @@ function createCommands(faults: Faults): Map<string, (query: Record<string, stri
       'freeze-sensor': createCommand({ id: text }, ({ id }) => faults.freezeSensor(id)),
       'restore-sensor': createCommand({ id: text }, ({ id }) => faults.restoreSensor(id)),
       'remove-sensor': createCommand({ id: text }, ({ id }) => faults.removeSensor(id)),
-      scenario: createCommand({ name: text.oneOf(SCENARIO_NAMES) }, ({ name }) => faults.plantScenario(name)),
+      scenario: createCommand({ name: text.oneOf(SCENARIO_NAMES) }, ({ name }) =>
+        faults.injectScenario(name),
+      ),
     }),
   );
 }

@@ -22,7 +22,7 @@ export interface DeviceFaults {
   removeSensor(sensorId: string): void;
   addDisturbance(disturbance: Disturbance): void;
   /** Adds a named disturbance and returns it. By default it is in the recent past. */
-  plantScenario(name: ScenarioName, startMs?: number): Disturbance;
+  injectScenario(name: ScenarioName, startMs?: number): Disturbance;
 }
 
 /** `getDevice` advances the device to the clock, so that a fault never applies retroactively. */
@@ -95,7 +95,7 @@ export function createDeviceFaults(getDevice: () => Device, resetConnections: ()
     addDisturbance(disturbance) {
       getDevice().disturbances.push(disturbance);
     },
-    plantScenario(name, startMs) {
+    injectScenario(name, startMs) {
       const device = getDevice();
       const disturbance = createScenarioDisturbance(device, name, startMs);
       device.disturbances.push(disturbance);

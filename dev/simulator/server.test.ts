@@ -61,7 +61,7 @@ describe('simulator server', () => {
     expect(fixture.getSensor('humidity').value).toBe(expected);
   });
 
-  it('plants a scenario by hand', async () => {
+  it('injects a scenario by hand', async () => {
     await fetchPath('/simulator/scenario?name=powerCut');
 
     expect(await fixture.getHistory('co2')).toHaveLength(7 * 288 + 1 - 24);

@@ -14,15 +14,15 @@ describe('createSerialName', () => {
 });
 
 describe('createUniqueName', () => {
-  it('keeps a name that is free', () => {
+  it('keeps a name that is unused', () => {
     expect(createUniqueName('Main tent', ['Seedlings'])).toBe('Main tent');
   });
 
-  it('appends the first free number, ignoring letter case', () => {
+  it('appends the first unused number, ignoring letter case', () => {
     expect(createUniqueName('Main tent', ['MAIN TENT', 'main tent 2'])).toBe('Main tent 3');
   });
 
-  it('truncates a long name to make room for the number', () => {
+  it('truncates a long name to fit the number', () => {
     expect(createUniqueName('🌱'.repeat(50), ['🌱'.repeat(40)])).toBe(`${'🌱'.repeat(38)} 2`);
   });
 

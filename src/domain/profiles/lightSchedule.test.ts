@@ -32,7 +32,7 @@ describe('isDayPeriod', () => {
     );
   });
 
-  it('is always true when two lights take turns', () => {
+  it('is always true when two lights alternate', () => {
     const schedule = [NIGHT_LIGHT, { channelIndex: 2, onTime: '10:00', offTime: '18:00', level: 1 }];
     fc.assert(fc.property(timeArbitrary, (timeMs) => isDayPeriod(schedule, timeMs, 'Europe/Berlin')));
   });

@@ -8,7 +8,7 @@ import type { TestApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 import { openInsights, renderDashboard, renderInsights, selectPeriod } from './insightsActions';
 
-function plantHotAfternoons({ simulator }: TestApp): void {
+function injectHotAfternoons({ simulator }: TestApp): void {
   [
     [2, 5],
     [3, 9],
@@ -45,8 +45,8 @@ describe('Insights report', () => {
     ['lightLeak', 'Light in the dark period', /Today 03:20 for 40 min.*Up to 6\d µmol/s],
     ['powerCut', 'Possible power cut', /Today 11:05 for 2 h/s],
     ['humidNight', 'Too humid', /Today 01:\d\d for 2 h/s],
-  ] as const)('shows only the planted %s', async (scenario, title, details) => {
-    await renderInsights({ beforeLaunch: ({ simulator }) => void simulator.faults.plantScenario(scenario) });
+  ] as const)('shows only the injected %s', async (scenario, title, details) => {
+    await renderInsights({ beforeLaunch: ({ simulator }) => void simulator.faults.injectScenario(scenario) });
 
     expect(screen.getByText('1 thing to look at')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: title })).toHaveTextContent(details);
@@ -55,7 +55,7 @@ describe('Insights report', () => {
   it('shows a peak in °F', async () => {
     await renderInsights({
       settings: { temperatureUnit: 'F' },
-      beforeLaunch: ({ simulator }) => void simulator.faults.plantScenario('heatSpike'),
+      beforeLaunch: ({ simulator }) => void simulator.faults.injectScenario('heatSpike'),
     });
 
     expect(screen.getByText(/Up to 8\d\.\d °F/)).toBeOnTheScreen();
@@ -63,7 +63,7 @@ describe('Insights report', () => {
 
   it('opens Sensor detail at the time of an event', async () => {
     await renderInsights({
-      beforeLaunch: ({ simulator }) => void simulator.faults.plantScenario('lightLeak'),
+      beforeLaunch: ({ simulator }) => void simulator.faults.injectScenario('lightLeak'),
     });
 
     await pressButton(/^Light in the dark period/);
@@ -74,7 +74,7 @@ describe('Insights report', () => {
   });
 
   it('groups repeats and names the worst', async () => {
-    await renderInsights({ beforeLaunch: plantHotAfternoons });
+    await renderInsights({ beforeLaunch: injectHotAfternoons });
 
     await selectPeriod('7 d');
 
@@ -84,7 +84,7 @@ describe('Insights report', () => {
   });
 
   it('lists each event of a group on request', async () => {
-    await renderInsights({ beforeLaunch: plantHotAfternoons });
+    await renderInsights({ beforeLaunch: injectHotAfternoons });
     await selectPeriod('7 d');
 
     await pressButton('Show all 3: Too warm on 3 afternoons');
@@ -94,7 +94,7 @@ describe('Insights report', () => {
 
   it('marks an event that has not ended', async () => {
     await renderInsights({
-      beforeLaunch: ({ simulator }) => void simulator.faults.plantScenario('humidNight', NOW_MS - HOUR_MS),
+      beforeLaunch: ({ simulator }) => void simulator.faults.injectScenario('humidNight', NOW_MS - HOUR_MS),
     });
 
     expect(screen.getByText('Still going on')).toBeOnTheScreen();
@@ -137,7 +137,7 @@ describe('Insights report', () => {
   it('still reports a power cut without an active profile', async () => {
     await renderInsights({
       definitions: [{ ...MAIN_TENT, profiles: [] }],
-      beforeLaunch: ({ simulator }) => void simulator.faults.plantScenario('powerCut', NOW_MS - 5 * HOUR_MS),
+      beforeLaunch: ({ simulator }) => void simulator.faults.injectScenario('powerCut', NOW_MS - 5 * HOUR_MS),
     });
 
     expect(screen.getByText('Possible power cut')).toBeOnTheScreen();

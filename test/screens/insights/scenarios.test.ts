@@ -32,7 +32,7 @@ async function analyzeWeek(
   const credentials = { address: getSimulatorAddress(0), token: simulator.issueToken() };
   network.attach(credentials.address, simulator);
   if (scenario) {
-    simulator.faults.plantScenario(scenario);
+    simulator.faults.injectScenario(scenario);
   }
   const client = createHttpControllerClient(definition.serial, {
     fetch: network.fetch,

@@ -18,8 +18,8 @@ describe('Insights summary', () => {
   it('names the worst event and counts the others', async () => {
     await renderDashboard({
       beforeLaunch({ simulator }) {
-        simulator.faults.plantScenario('lightLeak');
-        simulator.faults.plantScenario('powerCut');
+        simulator.faults.injectScenario('lightLeak');
+        simulator.faults.injectScenario('powerCut');
       },
     });
 
@@ -29,7 +29,7 @@ describe('Insights summary', () => {
   it('covers an absence of more than a day', async () => {
     await renderDashboard({
       savedController: { lastVisitAtMs: NOW_MS - 3 * DAY_MS },
-      beforeLaunch: ({ simulator }) => void simulator.faults.plantScenario('heatSpike', NOW_MS - 2 * DAY_MS),
+      beforeLaunch: ({ simulator }) => void simulator.faults.injectScenario('heatSpike', NOW_MS - 2 * DAY_MS),
     });
 
     expect(getSummaryText()).toBe('Too warm since Sunday');
@@ -96,7 +96,7 @@ describe('Insights summary', () => {
   it('reports an absence at once, also one that began during a throttled refresh', async () => {
     const app = await renderDashboard({ definitions: [SEEDLING_SHELF] });
     await advanceTime(5.4 * MINUTE_MS, 5000);
-    app.simulator.faults.plantScenario('heatSpike', NOW_MS + HOUR_MS);
+    app.simulator.faults.injectScenario('heatSpike', NOW_MS + HOUR_MS);
 
     await leaveApp(app, 3 * HOUR_MS);
 

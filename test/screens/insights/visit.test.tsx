@@ -28,7 +28,7 @@ describe('since the last visit', () => {
     expect(await openVisitVerdict()).toHaveTextContent(/since your last visit, today 14:02/);
   });
 
-  it('survives a brief trip to another app', async () => {
+  it('survives a brief switch to another app', async () => {
     const app = await renderDashboard(MORNING_VISIT);
 
     await leaveApp(app, 10 * MINUTE_MS);
@@ -73,7 +73,7 @@ describe('since the last visit', () => {
 
   it('includes a power cut that began as the grower left', async () => {
     const app = await renderDashboard();
-    app.simulator.faults.plantScenario('powerCut', NOW_MS);
+    app.simulator.faults.injectScenario('powerCut', NOW_MS);
     await leaveApp(app, 4 * HOUR_MS);
 
     await openInsights();

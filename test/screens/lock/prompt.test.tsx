@@ -74,7 +74,7 @@ describe('automatic prompt', () => {
 });
 
 describe.each(['inactive', 'background'] as const)('a prompt that causes the %s state', (state) => {
-  it('unlocks for good when its result precedes the active state', async () => {
+  it('stays unlocked when its result precedes the active state', async () => {
     const app = await renderLockedApp();
 
     await emitLifecycleState(app, state);
@@ -85,7 +85,7 @@ describe.each(['inactive', 'background'] as const)('a prompt that causes the %s 
     expect(querySelectedTab('Dashboard')).toBeOnTheScreen();
   });
 
-  it('unlocks for good when its result follows the active state', async () => {
+  it('stays unlocked when its result follows the active state', async () => {
     const app = await renderLockedApp();
 
     await emitLifecycleState(app, state);

@@ -17,7 +17,7 @@ describe('Profile list', () => {
     expect(screen.getByLabelText('VPD: 0.8–1.2')).toBeOnTheScreen();
   });
 
-  it('shows Active in place of Apply on the active profile', async () => {
+  it('shows Active instead of Apply on the active profile', async () => {
     await openProfileList();
 
     expect(screen.getByText('Active')).toBeOnTheScreen();
@@ -83,7 +83,7 @@ describe('Profile list', () => {
 });
 
 describe('Duplicating a profile', () => {
-  it('saves an inactive copy under a free name', async () => {
+  it('saves an inactive copy under an unused name', async () => {
     const { simulator } = await openProfileList();
 
     await pressButton('More actions for Basil 18/6');

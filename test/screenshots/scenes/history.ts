@@ -45,8 +45,8 @@ function createScene(name: string, scene: Omit<Scene, 'name'>): Scene {
 export const scenes: Scene[] = [
   createScene('day', {
     prepareSimulators({ simulator, getNowMs }) {
-      simulator.faults.plantScenario('heatSpike', getNowMs() - 20 * HOUR_MS);
-      simulator.faults.plantScenario('powerCut', getNowMs() - 5 * HOUR_MS);
+      simulator.faults.injectScenario('heatSpike', getNowMs() - 20 * HOUR_MS);
+      simulator.faults.injectScenario('powerCut', getNowMs() - 5 * HOUR_MS);
     },
     prepareScreen: (app) => openChart(app, 'Temperature'),
   }),
@@ -63,7 +63,7 @@ export const scenes: Scene[] = [
     },
   }),
   createScene('event', {
-    prepareSimulators: ({ simulator }) => simulator.faults.plantScenario('heatSpike'),
+    prepareSimulators: ({ simulator }) => simulator.faults.injectScenario('heatSpike'),
     async prepareScreen({ page }) {
       await page.getByRole('button', { name: /Open Insights/ }).click();
       await page.getByRole('button', { name: /^Too warm/ }).click();

@@ -24,11 +24,11 @@ function showText(text: string | RegExp, period?: string): Scene['prepareScreen'
   };
 }
 
-function plantEventfulWeek({ simulator: { faults } }: Pick<AppSession, 'simulator'>): void {
+function injectEventfulWeek({ simulator: { faults } }: Pick<AppSession, 'simulator'>): void {
   SCENARIO_NAMES.forEach((name) =>
-    faults.plantScenario(name, name === 'powerCut' ? START_MS - 2.2 * DAY_MS : undefined),
+    faults.injectScenario(name, name === 'powerCut' ? START_MS - 2.2 * DAY_MS : undefined),
   );
-  [3, 4].forEach((ageDays) => faults.plantScenario('heatSpike', START_MS - ageDays * DAY_MS));
+  [3, 4].forEach((ageDays) => faults.injectScenario('heatSpike', START_MS - ageDays * DAY_MS));
 }
 
 async function goOffline({ page, simulator, advanceTime }: AppSession): Promise<void> {
@@ -45,7 +45,7 @@ const insightsScenes: Scene[] = [
   {
     name: 'insights-summary-events',
     controllerOverrides: [{ lastVisitAtMs: START_MS - 3 * DAY_MS }],
-    prepareSimulators: plantEventfulWeek,
+    prepareSimulators: injectEventfulWeek,
     prepareScreen: ({ page }) => page.getByText(/\+3 more/).waitFor(),
   },
   {
@@ -56,13 +56,13 @@ const insightsScenes: Scene[] = [
   {
     name: 'insights-events',
     controllerOverrides: [{ lastVisitAtMs: START_MS - 3 * DAY_MS }],
-    prepareSimulators: plantEventfulWeek,
+    prepareSimulators: injectEventfulWeek,
     prepareScreen: showText('4 things to look at'),
   },
   {
     name: 'insights-events-expanded',
     definitions: [LONG_NAME_TENT],
-    prepareSimulators: plantEventfulWeek,
+    prepareSimulators: injectEventfulWeek,
     async prepareScreen({ page }) {
       await openInsights(page, '7 d');
       await page.getByRole('button', { name: /^Show all 3/ }).click();
@@ -71,7 +71,7 @@ const insightsScenes: Scene[] = [
   {
     name: 'insights-ongoing-event',
     definitions: [SEEDLING_SHELF],
-    prepareSimulators: ({ simulator }) => simulator.faults.plantScenario('humidNight', START_MS - HOUR_MS),
+    prepareSimulators: ({ simulator }) => simulator.faults.injectScenario('humidNight', START_MS - HOUR_MS),
     prepareScreen: showText('Still going on'),
   },
   {
