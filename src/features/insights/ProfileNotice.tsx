@@ -12,7 +12,9 @@ export function ProfileNotice(): ReactNode {
   const { data: profiles, refetch } = useProfiles();
   if (!profiles) {
     const action = { label: 'Try again', onPress: () => void refetch() };
-    return <Notice tone="warning" title="Can’t load the profile" message={LIMITATION} actions={[action]} />;
+    return (
+      <Notice tone="warning" title="Couldn’t load the profile" message={LIMITATION} actions={[action]} />
+    );
   }
   const action = {
     label: 'Choose a profile',

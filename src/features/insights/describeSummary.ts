@@ -1,7 +1,8 @@
+import type { EventGroup } from '../../domain/insights/eventGroups';
 import { getVerdict, type Report } from '../../domain/insights/report';
 import { getTotalPercent } from '../../domain/insights/scores';
 import { describePeriod, describeScoredPeriod, type ReportContext } from './describeReport';
-import { describeDay } from './describeTime';
+import { describeDay, describeRepeats, describeTime } from './describeTime';
 import { EVENT_APPEARANCE } from './eventAppearance';
 
 export interface SummaryText {
@@ -17,13 +18,26 @@ function describeShortPeriod(report: Report, context: ReportContext): string {
     : describePeriod(report, context);
 }
 
+/** The period alone would read as the duration of the event, as in "Too warm since Sunday". */
+function describeOccurrences(events: EventGroup['events'], period: string, context: ReportContext): string {
+  if (events.length > 1) {
+    const startTimesMs = events.map(({ startMs }) => startMs);
+    return `${describeRepeats(startTimesMs, context.formatter.options.timeZone)} ${period}`;
+  }
+  const startTime = describeTime(events[0].startMs, context);
+  return context.isCurrent ? startTime : `${startTime}, checked ${period}`;
+}
+
 export function describeSummary(report: Report, context: ReportContext): SummaryText {
   const period = describeShortPeriod(report, context);
   const [worstGroup, ...otherGroups] = report.groups;
   if (worstGroup) {
     return {
       headline: EVENT_APPEARANCE[worstGroup.events[0].kind].title,
-      detail: otherGroups.length > 0 ? `+${otherGroups.length} more ${period}` : period,
+      detail:
+        otherGroups.length > 0
+          ? `+${otherGroups.length} more ${period}`
+          : describeOccurrences(worstGroup.events, period, context),
     };
   }
   if (report.missingRanges.length > 0) {
@@ -43,7 +57,7 @@ export function describeSummary(report: Report, context: ReportContext): Summary
     case 'tooEarly':
       return { headline: 'Too early', detail: 'to judge the new targets' };
     case 'noReadings':
-      return { headline: 'No readings', detail: period };
+      return { headline: 'No history', detail: period };
     default:
       return { headline: 'Readings missing', detail: period };
   }

@@ -81,7 +81,7 @@ describe('Insights states', () => {
   it('says when the profile does not load', async () => {
     await renderInsights({ beforeLaunch: ({ simulator }) => stubResponse(simulator, '/profiles', 500) });
 
-    expect(screen.getByText('Can’t load the profile')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t load the profile')).toBeOnTheScreen();
   });
 
   it('offers to choose a profile when none is active', async () => {

@@ -32,7 +32,17 @@ describe('Insights summary', () => {
       beforeLaunch: ({ simulator }) => void simulator.faults.injectScenario('heatSpike', NOW_MS - 2 * DAY_MS),
     });
 
-    expect(getSummaryText()).toBe('Too warm since Sunday');
+    expect(getSummaryText()).toMatch(/^Too warm Monday 14:\d\d$/);
+  });
+
+  it('counts the repeats of an event', async () => {
+    await renderDashboard({
+      savedController: { lastVisitAtMs: NOW_MS - 3 * DAY_MS },
+      beforeLaunch: ({ simulator }) =>
+        [1, 2].forEach((ageDays) => simulator.faults.plantScenario('heatSpike', NOW_MS - ageDays * DAY_MS)),
+    });
+
+    expect(getSummaryText()).toBe('Too warm on 2 afternoons since Sunday');
   });
 
   it.each([
@@ -100,7 +110,7 @@ describe('Insights summary', () => {
 
     await leaveApp(app, 3 * HOUR_MS);
 
-    expect(getSummaryText()).toBe('Too warm in the last 24 h');
+    expect(getSummaryText()).toMatch(/^Too warm today 15:\d\d$/);
   });
 
   it('finds a new event while the Dashboard stays open', async () => {
@@ -114,7 +124,7 @@ describe('Insights summary', () => {
 
     await advanceTime(13 * MINUTE_MS, 10_000);
 
-    expect(getSummaryText()).toBe('Too warm in the last 24 h');
+    expect(getSummaryText()).toMatch(/^Too warm today (13|14):\d\d$/);
   });
 
   it('does not delay the tiles', async () => {
