@@ -10,6 +10,7 @@ import { useProfiles } from '../../state/queries/profiles';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { ApplySheet } from './apply/ApplySheet';
 import { ProfileActionsSheet } from './ProfileActionsSheet';
 import { ProfileCard } from './ProfileCard';
@@ -26,13 +27,20 @@ export function ProfileList({ notice }: { notice: ReactNode }): ReactElement {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const profiles = query.data ?? [];
   const newProfileAction = { label: 'New profile', onPress: () => setSheet({ kind: 'template' }) };
+  const newProfileButton = profiles.length > 0 && <Button icon={Plus} {...newProfileAction} />;
+  // With large text, a fixed footer would leave little room for the list.
+  const isNarrow = useIsNarrowLayout();
 
   function closeSheet(): void {
     setSheet(null);
   }
 
   return (
-    <Screen isInsideTabs onRefresh={() => (canRequest ? query.refetch() : session.refresh())}>
+    <Screen
+      isInsideTabs
+      footer={!isNarrow && newProfileButton}
+      onRefresh={() => (canRequest ? query.refetch() : session.refresh())}
+    >
       {notice}
       <RecordListStatus pluralNoun="profiles" query={query} />
       {query.data?.length === 0 && (
@@ -53,7 +61,7 @@ export function ProfileList({ notice }: { notice: ReactNode }): ReactElement {
           onOpenActions={() => setSheet({ kind: 'actions', profile })}
         />
       ))}
-      {profiles.length > 0 && <Button icon={Plus} {...newProfileAction} />}
+      {isNarrow && newProfileButton}
       {sheet?.kind === 'template' && <TemplateSheet onClose={closeSheet} />}
       {sheet?.kind === 'apply' && <ApplySheet profile={sheet.profile} onClose={closeSheet} />}
       {sheet?.kind === 'actions' && <ProfileActionsSheet profile={sheet.profile} onClose={closeSheet} />}
