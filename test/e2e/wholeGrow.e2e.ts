@@ -7,7 +7,7 @@ import { MAIN_TENT } from '../../dev/simulator/definitions';
 import { startSimulatorServer } from '../../dev/simulator/server';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import type { AppSession } from '../browser/AppSession';
-import { pressButtons } from '../browser/pageActions';
+import { fillField, pressButtons } from '../browser/pageActions';
 import { startHarness, type Harness } from '../browser/startHarness';
 
 const NEW_CONTROLLER = { ...MAIN_TENT, profiles: [], rules: [], historyDayCount: 0 };
@@ -43,7 +43,7 @@ async function skipTimeInBackground(app: AppSession, durationMs: number): Promis
 
 async function pairController({ page }: AppSession): Promise<void> {
   await pressButtons(page, 'Find controllers', /Main tent/);
-  await page.getByLabel('Password', { exact: true }).fill(NEW_CONTROLLER.password);
+  await fillField(page, 'Password', NEW_CONTROLLER.password);
   await pressButtons(page, 'Pair');
   await waitForStatus(page, 'Online');
 }
@@ -117,7 +117,7 @@ async function checkEnergyCost({ page, simulator }: AppSession): Promise<void> {
   await openTab(page, 'Energy');
   await openTab(page, '7 d');
   await pressButtons(page, 'Set price');
-  await page.getByLabel('Price per kWh').fill(String(PRICE_PER_KWH));
+  await fillField(page, 'Price per kWh', String(PRICE_PER_KWH));
   await pressButtons(page, 'Save');
   const costText = await page.getByRole('button', { name: /^Estimated cost/ }).innerText();
 

@@ -39,7 +39,7 @@ describe('Insights summary', () => {
     await renderDashboard({
       savedController: { lastVisitAtMs: NOW_MS - 3 * DAY_MS },
       beforeLaunch: ({ simulator }) =>
-        [1, 2].forEach((ageDays) => simulator.faults.plantScenario('heatSpike', NOW_MS - ageDays * DAY_MS)),
+        [1, 2].forEach((ageDays) => simulator.faults.injectScenario('heatSpike', NOW_MS - ageDays * DAY_MS)),
     });
 
     expect(getSummaryText()).toBe('Too warm on 2 afternoons since Sunday');
