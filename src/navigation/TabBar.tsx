@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   };
   return (
     <Row role="tablist" style={[styles.bar, barStyle]}>
-      {state.routes.map(({ key, name }, index) => {
+      {state.routes.map(({ key, name, params }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'accent' : 'textMuted';
         const icon = TAB_ICONS[name];
@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             index={index}
             tabCount={state.routes.length}
             isSelected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, params)}
             style={styles.tab}
           >
             {icon && <Icon icon={icon} color={color} size={22} />}

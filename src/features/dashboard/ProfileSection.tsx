@@ -28,7 +28,9 @@ export function ProfileSection(): ReactNode {
           icon={Leaf}
           title="No active profile"
           subtitle="Apply one to set light hours and climate targets."
-          onPress={() => navigation.navigate('Main', { screen: 'Automation' })}
+          onPress={() =>
+            navigation.navigate('Main', { screen: 'Automation', params: { segment: 'profiles' } })
+          }
         />
       </Card>
     );

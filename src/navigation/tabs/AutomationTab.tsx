@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionNotice } from '../../features/controllers/ConnectionNotice';
@@ -13,13 +14,21 @@ const SEGMENTS = [
   { value: 'rules', label: 'Rules' },
 ] as const;
 
-export function AutomationTab(): ReactElement {
-  const [segment, setSegment] = useState<'profiles' | 'rules'>('profiles');
+type AutomationParams = { segment: 'profiles' | 'rules' };
+
+export function AutomationTab({ route }: StaticScreenProps<AutomationParams | undefined>): ReactElement {
+  const navigation = useNavigation<NavigationProp<{ Automation: AutomationParams }>>();
+  const segment = route.params?.segment ?? 'profiles';
   const List = segment === 'profiles' ? ProfileList : RuleList;
   return (
     <Stack flex={1}>
       <View style={styles.segments}>
-        <SegmentedControl label="Automation" options={SEGMENTS} value={segment} onChange={setSegment} />
+        <SegmentedControl
+          label="Automation"
+          options={SEGMENTS}
+          value={segment}
+          onChange={(value) => navigation.setParams({ segment: value })}
+        />
       </View>
       <List notice={<ConnectionNotice />} />
     </Stack>

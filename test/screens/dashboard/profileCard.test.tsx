@@ -4,7 +4,7 @@ import { MAIN_TENT } from '../../../dev/simulator/definitions';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time';
 import { advanceTime } from '../../support/advanceTime';
 import { renderApp, type TestApp } from '../../support/renderApp';
-import { enterText, pressButton } from '../../support/userActions';
+import { enterText, openTab, pressButton } from '../../support/userActions';
 
 async function applyFromAnotherPhone({ simulator }: TestApp, profileId: string): Promise<void> {
   simulator.state.profiles.forEach((profile) => (profile.active = profile.id === profileId));
@@ -28,6 +28,17 @@ describe('profile card', () => {
     await renderApp({ definitions: [{ ...MAIN_TENT, profiles: [] }] });
 
     expect(screen.getByText('No active profile')).toBeOnTheScreen();
+  });
+
+  it('leads to the profiles when none is active, even after the rules were shown', async () => {
+    await renderApp({ definitions: [{ ...MAIN_TENT, profiles: [] }] });
+    await openTab('Automation');
+    await openTab('Rules');
+    await openTab('Dashboard');
+
+    await pressButton(/^No active profile/);
+
+    expect(screen.getByText('No profiles yet')).toBeOnTheScreen();
   });
 
   it('offers a retry when the profiles cannot be loaded', async () => {
