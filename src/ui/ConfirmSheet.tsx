@@ -11,7 +11,6 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  isLoading?: boolean;
   /** Responsible for closing the sheet: `onClose` is called only on cancellation. */
   onConfirm: () => void;
 }
@@ -21,7 +20,6 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
-  isLoading,
   onConfirm,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
@@ -29,12 +27,7 @@ export function ConfirmSheet({
     <Sheet {...sheetProps}>
       <Text color="textMuted">{message}</Text>
       <Stack gap="sm" style={{ marginTop: spacing.sm }}>
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isLoading={isLoading}
-          onPress={onConfirm}
-        />
+        <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
         <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
       </Stack>
     </Sheet>

@@ -15,17 +15,9 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: Action;
-  secondaryAction?: Action;
 }
 
-export function EmptyState({
-  icon,
-  color,
-  title,
-  message,
-  action,
-  secondaryAction,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, color, title, message, action }: EmptyStateProps): ReactElement {
   return (
     <Stack gap="lg" align="center" justify="center" style={styles.container}>
       <IconBadge icon={icon} color={color} size={72} />
@@ -39,10 +31,9 @@ export function EmptyState({
           </Text>
         )}
       </Stack>
-      {(action ?? secondaryAction) && (
-        <Stack gap="xs" style={styles.actions}>
-          {action && <Button {...action} />}
-          {secondaryAction && <Button variant="text" {...secondaryAction} />}
+      {action && (
+        <Stack style={styles.action}>
+          <Button {...action} />
         </Stack>
       )}
     </Stack>
@@ -52,5 +43,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
   text: { width: '100%', maxWidth: 320 },
-  actions: { minWidth: 200, maxWidth: '100%', marginTop: spacing.xs },
+  action: { minWidth: 200, maxWidth: '100%', marginTop: spacing.xs },
 });

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -15,13 +14,12 @@ import { Text } from './Text';
 import { getTint, radius, spacing, useTheme } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
-export type NoticeTone = 'info' | 'warning' | 'danger' | 'success';
+export type NoticeTone = 'info' | 'warning' | 'danger';
 
 export const NOTICE_APPEARANCE: Record<NoticeTone, Appearance> = {
   info: { icon: Info, color: 'textMuted' },
   warning: { icon: TriangleAlert, color: 'warning' },
   danger: { icon: CircleAlert, color: 'danger' },
-  success: { icon: CircleCheck, color: 'accent' },
 };
 
 interface NoticeProps {

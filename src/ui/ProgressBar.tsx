@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { clampNumber } from '../domain/number';
-import { radius, useTheme, type ColorName } from './theme';
+import { radius, useTheme } from './theme';
 
 interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   progress: number;
-  color?: ColorName;
 }
 
-export function ProgressBar({ label, progress, color = 'accent' }: ProgressBarProps): ReactElement {
+export function ProgressBar({ label, progress }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percent = Math.round(clampNumber(progress, 0, 1) * 100);
   return (
@@ -24,7 +23,7 @@ export function ProgressBar({ label, progress, color = 'accent' }: ProgressBarPr
       aria-valuenow={percent}
       style={[styles.track, { backgroundColor: colors.surfaceRaised }]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.accent }]} />
     </View>
   );
 }

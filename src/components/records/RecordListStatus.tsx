@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { getRequestFailure } from '../../api/requestError';
@@ -11,6 +10,7 @@ import { useIsDisconnected } from '../../state/liveHooks';
 import { useNow } from '../../state/useNow';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
+import { OfflineState } from '../../ui/OfflineState';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -46,14 +46,7 @@ export function RecordListStatus({ pluralNoun, query }: RecordListStatusProps): 
     return cause ? <Notice tone="warning" title={title} message={cause} actions={[retryAction]} /> : null;
   }
   if (isDisconnected) {
-    return (
-      <EmptyState
-        icon={WifiOff}
-        color="textMuted"
-        title={`No ${pluralNoun} to show`}
-        message="They will load as soon as the controller is connected."
-      />
-    );
+    return <OfflineState pluralNoun={pluralNoun} />;
   }
   if (cause) {
     return (

@@ -1,3 +1,4 @@
+import { matchesSearch } from '../../domain/searchText';
 import { getZoneNames } from '../../domain/timeZone';
 // The zones of zone.tab in the IANA time zone database 2025b. Hermes lacks Intl.supportedValuesOf.
 import citiesByRegion from './timeZoneNames.json';
@@ -16,23 +17,14 @@ export function formatRegion(timeZone: string): string {
   return timeZone.split('/').slice(0, -1).join(', ').replaceAll('_', ' ');
 }
 
-/** Drops letter case, accents and separators, so that "São Paulo" matches America/Sao_Paulo. */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s_/.,'’-]/g, '')
-    .toLowerCase();
-}
-
 const TIME_ZONES = Object.entries(citiesByRegion)
   .flatMap(([region, cities]) => cities.map((city) => `${region}/${city}`))
   .concat('UTC');
 
 /** Returns the zones that match `query` by any of their names: `firstZones`, then the others by city. */
 export function findTimeZones(query: string, firstZones: string[]): string[] {
-  const searchText = normalizeSearchText(query);
   const matchesQuery = (zone: string): boolean =>
-    getZoneNames(zone).some((name) => normalizeSearchText(name).includes(searchText));
+    getZoneNames(zone).some((name) => matchesSearch(name, query));
   const otherZones = TIME_ZONES.filter(matchesQuery).sort((first, second) =>
     formatCity(first) < formatCity(second) ? -1 : 1,
   );
