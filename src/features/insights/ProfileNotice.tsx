@@ -18,7 +18,8 @@ export function ProfileNotice(): ReactNode {
   }
   const action = {
     label: 'Choose a profile',
-    onPress: () => navigation.navigate('Main', { screen: 'Automation' }, { pop: true }),
+    onPress: () =>
+      navigation.navigate('Main', { screen: 'Automation', params: { segment: 'profiles' } }, { pop: true }),
   };
   return (
     !profiles.some(({ active }) => active) && (

@@ -23,7 +23,7 @@ export function describePeriod({ range }: Report, context: ReportContext): strin
   if (context.period === 'sinceVisit') {
     return `since your last visit, ${describeTime(range.startMs, context)}`;
   }
-  return context.period === 'day' ? 'in the last 24 h' : 'in the last 7 days';
+  return context.period === 'day' ? 'in the last 24\u00a0h' : 'in the last 7 days';
 }
 
 /** Like `describePeriod`, but without the time before a profile change. */

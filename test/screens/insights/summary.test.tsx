@@ -12,7 +12,7 @@ describe('Insights summary', () => {
   it('shows time in range after a quiet day', async () => {
     await renderDashboard();
 
-    expect(getSummaryText()).toMatch(/^In range 9\d % of the last 24 h$/);
+    expect(getSummaryText()).toMatch(/^In range 9\d % of the last 24\u00a0h$/);
   });
 
   it('names the worst event and counts the others', async () => {
@@ -23,7 +23,7 @@ describe('Insights summary', () => {
       },
     });
 
-    expect(getSummaryText()).toBe('Possible power cut +1 more in the last 24 h');
+    expect(getSummaryText()).toBe('Possible power cut +1 more in the last 24\u00a0h');
   });
 
   it('covers an absence of more than a day', async () => {
@@ -47,7 +47,7 @@ describe('Insights summary', () => {
 
   it.each([
     [72, 'Since visit', /since Sunday$/],
-    [6, '24 h', /of the last 24 h$/],
+    [6, '24 h', /of the last 24\u00a0h$/],
   ])('after %d h away, opens the period that it describes: %s', async (absenceHours, period, summary) => {
     await renderDashboard({ savedController: { lastVisitAtMs: NOW_MS - absenceHours * HOUR_MS } });
     expect(getSummaryText()).toMatch(summary);
@@ -70,7 +70,7 @@ describe('Insights summary', () => {
   it('gives no verdict when history is missing', async () => {
     await renderDashboard({ beforeLaunch: ({ simulator }) => stubResponse(simulator, 'soil/history', 500) });
 
-    expect(getSummaryText()).toBe('Couldn’t check everything in the last 24 h');
+    expect(getSummaryText()).toBe('Couldn’t check everything in the last 24\u00a0h');
   });
 
   it('follows a retry on the Insights screen', async () => {
